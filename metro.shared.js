@@ -1,6 +1,6 @@
-const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const path = require('node:path');
 
 /** Creates the Metro config for `projectRoot`, which is the repository root or `dev/`. */
 function createMetroConfig(projectRoot) {

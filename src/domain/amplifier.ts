@@ -34,3 +34,7 @@ export interface Amplifier extends AmpIdentity, AmpCapabilities {
   /** ISO 8601 time at which these properties were read. */
   readAt: string;
 }
+
+export function getInputLabel(inputs: AmpInput[], inputId: string): string {
+  return inputs.find((input) => input.id === inputId)?.label ?? inputId;
+}
