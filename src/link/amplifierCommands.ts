@@ -95,6 +95,6 @@ export async function writeSetting(
   await link.sendCommand({ op: 'set', key, value }, signal);
 }
 
-export async function resetAmplifier(link: ModuleLink): Promise<void> {
+export async function sendFactoryReset(link: ModuleLink): Promise<void> {
   await link.sendCommand({ op: 'reset', key: 'amp' });
 }

@@ -9,6 +9,7 @@ import type { CommandRequest } from './protocol';
 
 /** Keeps a chunk's transmission time well below the reply timeout on a slow link. */
 const MAX_FRAGMENTS_PER_CHUNK = 18;
+const MAX_WINDOW_SIZE = 64;
 
 export interface TransferParameters {
   /** The number of bytes that the device already holds. */
@@ -35,7 +36,7 @@ export async function beginTransfer(
   const schema = z.object({
     offset: z.int().min(0).max(sizeBytes),
     maxChunkBytes: z.int().min(1),
-    windowSize: z.int().min(1),
+    windowSize: z.int().min(1).max(MAX_WINDOW_SIZE),
   });
   const value = await link.sendCommand(request, signal);
   const { offset, maxChunkBytes, windowSize } = parseReplyValue(request, schema, value);

@@ -1,0 +1,33 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { SettingChange } from '@/domain/settings/ampSettings';
+
+const MAX_STEP_COUNT = 100;
+
+export interface HistoryStep {
+  changes: SettingChange[];
+  /** Set if the step activated a preset. */
+  presetChange?: { previousId: string | null; id: string | null };
+}
+
+/** In both stacks, the last step is the next to be reverted. */
+export interface HistoryState {
+  undoSteps: HistoryStep[];
+  redoSteps: HistoryStep[];
+}
+
+export function createHistoryStore() {
+  return createStore<HistoryState>(() => ({ undoSteps: [], redoSteps: [] }));
+}
+
+export function recordStep(historyStore: StoreApi<HistoryState>, step: HistoryStep) {
+  if (step.changes.length === 0) return;
+  historyStore.setState(({ undoSteps }) => ({
+    undoSteps: [...undoSteps, step].slice(-MAX_STEP_COUNT),
+    redoSteps: [],
+  }));
+}
+
+export function clearHistory(historyStore: StoreApi<HistoryState>) {
+  historyStore.setState(historyStore.getInitialState());
+}
