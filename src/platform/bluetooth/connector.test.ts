@@ -95,6 +95,15 @@ describe('consecutive connections', () => {
     expect(onDisconnect).toHaveBeenCalledTimes(1);
   });
 
+  test('the teardown of a replaced connection leaves the new connection open', async () => {
+    const replacedConnection = await runUntilSettled(fixture.connectDevice());
+    await runUntilSettled(fixture.connectDevice());
+
+    await runUntilSettled(replacedConnection.close());
+
+    expect(fixture.link.getState()).toBe('connected');
+  });
+
   test('closing a dropped connection leaves the new connection open', async () => {
     const droppedConnection = await runUntilSettled(fixture.connectDevice());
     fixture.link.dropLink();
