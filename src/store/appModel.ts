@@ -24,9 +24,9 @@ export function createAppModel(services: Services, showToast: ShowToast) {
   const link = createModuleLink(services.bluetooth);
   const context: ActionContext = { ...stores, link, services, showToast };
 
-  const edits = createEditActions(context);
-  const planRunner = createPlanRunner(context, edits);
   const preferences = createPreferenceActions(context);
+  const edits = createEditActions(context, preferences);
+  const planRunner = createPlanRunner(context, edits);
   const presets = createPresetActions(context);
   const connection = createConnectionActions(context, edits, preferences);
 
@@ -55,7 +55,7 @@ export function createAppModel(services: Services, showToast: ShowToast) {
     };
   }
 
-  return { stores, actions, startModel };
+  return { services, stores, actions, startModel };
 }
 
 export type AppModel = ReturnType<typeof createAppModel>;

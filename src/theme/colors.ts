@@ -52,3 +52,6 @@ export const DARK_COLORS: ThemeColors = {
   'knob-bottom': '#1c1c20',
   scrim: '#000000a6',
 };
+
+/** For `style` only: NativeWind can crash when a shadow class is added after the first render. */
+export const RAISED_SHADOW = '0 1px 3px rgba(0, 0, 0, 0.2)';

@@ -15,6 +15,7 @@ import { createLiveWriter, type WriteResult } from '@/session/settings/liveWrite
 
 import { createEditTracker } from './editTracker';
 import { selectDisplayedNumber, selectDisplayedSettings } from './settingsStore';
+import type { PreferenceActions } from '../preferences/preferenceActions';
 import { selectInputs, selectIsSettingLocked } from '../session/sessionStore';
 import type { ActionContext } from '../stores';
 
@@ -26,7 +27,7 @@ interface Edit extends SettingEntry {
 
 export type EditActions = ReturnType<typeof createEditActions>;
 
-export function createEditActions(context: ActionContext) {
+export function createEditActions(context: ActionContext, preferences: PreferenceActions) {
   const { link, sessionStore, settingsStore, showToast } = context;
   const tracker = createEditTracker(context);
   const writer = createLiveWriter(link, tracker);
@@ -80,6 +81,7 @@ export function createEditActions(context: ActionContext) {
     const modeWrite = isBandKey(key) ? switchToUserCurve({ key, value }) : undefined;
     const edit = { key, value, modeWrite: modeWrite ?? openEdits.get(key)?.modeWrite };
     openEdits.set(key, edit);
+    preferences.playHapticTick();
     return edit;
   }
 

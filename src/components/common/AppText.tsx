@@ -1,0 +1,52 @@
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorToken } from '@/theme/colors';
+import { joinClasses } from '@/theme/joinClasses';
+import { useTheme } from '@/theme/ThemeProvider';
+
+/** The largest system text scale that the layouts accommodate. */
+export const MAX_FONT_SCALE = 1.3;
+
+const VARIANT_CLASSES = {
+  display: 'font-inter-bold text-[36px] leading-[44px] tracking-[-1px]',
+  screenTitle: 'font-inter-bold text-[26px] leading-[32px] tracking-[-0.6px]',
+  title: 'font-inter-bold text-[21px] leading-[27px] tracking-[-0.3px]',
+  subtitle: 'font-inter-semibold text-[18px] leading-[24px] tracking-[-0.3px]',
+  strong: 'font-inter-semibold text-[15px] leading-[20px]',
+  medium: 'font-inter-medium text-[15px] leading-[20px]',
+  body: 'font-inter text-[15px] leading-[21px]',
+  caption: 'font-inter text-[13px] leading-[18px]',
+  captionStrong: 'font-inter-semibold text-[13px] leading-[18px]',
+  section: 'font-inter-semibold text-[12px] leading-[16px] uppercase tracking-[0.8px]',
+  badge: 'font-inter-semibold text-[12px] leading-[16px]',
+  tiny: 'font-inter-medium text-[11px] leading-[14px]',
+  numberSmall: 'font-mono text-[12px] leading-[16px]',
+  number: 'font-mono text-[14px] leading-[20px]',
+  numberLarge: 'font-mono text-[21px] leading-[28px]',
+  numberDisplay: 'font-mono text-[38px] leading-[46px]',
+};
+
+export type TextVariant = keyof typeof VARIANT_CLASSES;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'foreground',
+  className,
+  style,
+  ...props
+}: AppTextProps) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={joinClasses(VARIANT_CLASSES[variant], className)}
+      style={[{ color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { AppText } from '../common/AppText';
+import { Button, type ButtonProps } from '../common/Button';
+import { SafeArea } from '../common/SafeArea';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  /** Stays visible above the buttons while `children` scroll. */
+  footer?: ReactNode;
+  actions: ButtonProps[];
+  /** Called for a tap outside, Android's Back and the screen reader's escape gesture. */
+  onDismiss?: () => void;
+  children?: ReactNode;
+}
+
+/** Not a native modal, so that toasts stay visible and iOS can present a sheet above it. */
+export function Dialog({ title, message, footer, actions, onDismiss, children }: DialogProps) {
+  useAndroidBack(true, onDismiss);
+  useAnnouncement(title);
+  return (
+    <Animated.View entering={FadeIn.duration(120)} style={{ flex: 1 }}>
+      <View className="absolute inset-0 bg-scrim" />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <SafeArea>
+          <View className="flex-1 items-center justify-center p-4">
+            <Pressable aria-hidden className="absolute inset-0" onPress={() => onDismiss?.()} />
+            <View
+              role="dialog"
+              aria-label={title}
+              aria-modal
+              onAccessibilityEscape={() => onDismiss?.()}
+              className="max-h-[720px] w-full max-w-[480px] shrink rounded-dialog border border-track bg-card"
+            >
+              <ScrollView
+                className="grow-0"
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-4 px-6 pt-6"
+              >
+                <View className="gap-1">
+                  <AppText role="heading" variant="title">
+                    {title}
+                  </AppText>
+                  {message && <AppText color="muted">{message}</AppText>}
+                </View>
+                {children}
+              </ScrollView>
+              <View className="gap-5 px-6 pb-6 pt-4">
+                {footer}
+                <View className="flex-row gap-3">
+                  {actions.map((action) => (
+                    <Button key={action.label} className="flex-1" {...action} />
+                  ))}
+                </View>
+              </View>
+            </View>
+          </View>
+        </SafeArea>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}

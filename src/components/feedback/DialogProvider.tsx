@@ -1,0 +1,56 @@
+import { type Dispatch, type ReactNode, type SetStateAction, useState } from 'react';
+import { View } from 'react-native';
+
+import { DialogContext, type Dialogs } from '@/hooks/useDialogs';
+
+interface DialogEntry {
+  id: number;
+  dialog: ReactNode;
+}
+
+function createDialogs(setEntries: Dispatch<SetStateAction<DialogEntry[]>>): Dialogs {
+  let lastId = 0;
+
+  function openDialog(dialog: ReactNode) {
+    lastId += 1;
+    const entry = { id: lastId, dialog };
+    setEntries((entries) => [...entries, entry]);
+    return () => setEntries((entries) => entries.filter((other) => other !== entry));
+  }
+
+  return {
+    openDialog,
+    showDialog: (renderDialog) =>
+      new Promise((resolve) => {
+        const closeDialog = openDialog(
+          renderDialog((result) => {
+            closeDialog();
+            resolve(result);
+          }),
+        );
+      }),
+  };
+}
+
+/** Renders the open dialogs above `children`. Screen readers reach only the top layer. */
+export function DialogProvider({ children }: { children: ReactNode }) {
+  const [entries, setEntries] = useState<DialogEntry[]>([]);
+  const [dialogs] = useState(() => createDialogs(setEntries));
+  return (
+    <DialogContext value={dialogs}>
+      <View aria-hidden={entries.length > 0} collapsable={false} className="flex-1">
+        {children}
+      </View>
+      {entries.map((entry) => (
+        <View
+          key={entry.id}
+          aria-hidden={entry !== entries.at(-1)}
+          collapsable={false}
+          className="absolute inset-0"
+        >
+          {entry.dialog}
+        </View>
+      ))}
+    </DialogContext>
+  );
+}

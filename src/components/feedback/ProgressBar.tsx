@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+
+export function ProgressBar({ label, percent }: { label: string; percent: number }) {
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.floor(percent)}
+      className="h-3 overflow-hidden rounded-full bg-control"
+    >
+      <View className="h-full rounded-full bg-accent" style={{ width: `${percent}%` }} />
+    </View>
+  );
+}

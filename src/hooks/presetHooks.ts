@@ -1,0 +1,13 @@
+import type { PresetProgram } from '@/domain/presets/preset';
+import { selectPreset } from '@/store/presets/presetStore';
+
+import { usePresets, useSession } from './storeHooks';
+
+export function useActivePreset(): PresetProgram | undefined {
+  const activePresetId = useSession((session) => session.activePresetId);
+  return usePresets((state) => selectPreset(state, activePresetId));
+}
+
+export function useIsPresetUnsaved(presetId: string | undefined): boolean {
+  return usePresets(({ unsavedIds }) => unsavedIds.some((id) => id === presetId));
+}

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled`, Android's Back button calls `onBack` and does nothing else. */
+export function useAndroidBack(isEnabled: boolean, onBack?: () => void) {
+  const handleBack = useEffectEvent(() => {
+    onBack?.();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
+    return () => subscription.remove();
+  }, [isEnabled]);
+}

@@ -1,0 +1,23 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_FULL_SIDE_BAR_WIDTH = 1100;
+const MIN_TWO_COLUMN_WIDTH = 900;
+const MIN_REGULAR_WIDTH = 720;
+
+interface Layout {
+  /** The side bar is an icon rail. */
+  hasRail: boolean;
+  /** Cards form one column. */
+  isStacked: boolean;
+  /** Rows have no room for secondary content. */
+  isNarrow: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  return {
+    hasRail: width < MIN_FULL_SIDE_BAR_WIDTH,
+    isStacked: width < MIN_TWO_COLUMN_WIDTH || width < height,
+    isNarrow: width < MIN_REGULAR_WIDTH,
+  };
+}
