@@ -1,3 +1,10 @@
-const { name, slug, version, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, version, scheme, userInterfaceStyle } = require('../app.json').expo;
 
-module.exports = { name, slug, version, userInterfaceStyle, platforms: ['ios', 'android', 'web'] };
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+};

@@ -1,11 +1,11 @@
 import { toByteArray } from 'base64-js';
+import { sha256 } from 'js-sha256';
 
 import type { FirmwareTarget } from '@/domain/firmware';
 import type { Command } from '@/link/protocol';
 
 import type { ModuleFaults } from './faults';
 import { createFailure, createSuccess, type ReplyBody } from './replyBody';
-import { computeSha256 } from './sha256';
 
 const MAX_CHUNK_BYTES = 1536;
 const WINDOW_SIZE = 4;
@@ -59,8 +59,7 @@ export function createFakeBootloader(getFaults: () => ModuleFaults): FakeBootloa
 
   function endTransfer(target: string): ReplyBody {
     if (transfer?.target !== target) return createFailure('no_transfer');
-    const isIntact =
-      !getFaults().failsChecksum && computeSha256(transfer.bytes) === transfer.checksum;
+    const isIntact = !getFaults().failsChecksum && sha256(transfer.bytes) === transfer.checksum;
     verifiedTransfer = isIntact ? transfer : null;
     transfer = null;
     return isIntact ? createSuccess() : createFailure('checksum_mismatch');

@@ -78,6 +78,9 @@ export function createFakeModule(
     }
     if (getFaults().isAmpOffline) return createFailure('amp_offline');
     if (command.op === 'get' && command.key === 'identity') return createSuccess(getIdentity());
+    if (command.key === 'settings' && getFaults().reportsInvalidSettings) {
+      return createSuccess({ ...amplifier.getSettings(), masterVolume: 250 });
+    }
     return amplifier.executeCommand(command);
   }
 

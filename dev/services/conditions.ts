@@ -14,6 +14,8 @@ export interface Conditions extends ModuleFaults {
   failsConnect: boolean;
   failsStorageReads: boolean;
   failsStorageWrites: boolean;
+  /** Reading the app version throws, which exercises the error boundary. */
+  failsAppVersion: boolean;
   hasDamagedImages: boolean;
   hasNoImages: boolean;
   batteryLevel: number | null;
@@ -34,6 +36,7 @@ export function createConditionStore(overrides: Partial<Conditions> = {}): Condi
     failsConnect: false,
     failsStorageReads: false,
     failsStorageWrites: false,
+    failsAppVersion: false,
     hasDamagedImages: false,
     hasNoImages: false,
     batteryLevel: 0.8,

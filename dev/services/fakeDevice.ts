@@ -23,7 +23,10 @@ export function createFakeDevice(conditions: ConditionStore): FakeDevice {
 
   return {
     effects,
-    appVersion: appConfig.expo.version,
+    get appVersion() {
+      if (conditions.getState().failsAppVersion) throw new Error('failsAppVersion is set');
+      return appConfig.expo.version;
+    },
     get isPhone() {
       return conditions.getState().isPhone;
     },

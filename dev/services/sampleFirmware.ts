@@ -1,8 +1,9 @@
+import { sha256 } from 'js-sha256';
+
 import type { FirmwareImage, FirmwareTarget } from '@/domain/firmware';
 import type { FirmwareLibrary } from '@/services/services';
 
 import type { ConditionStore } from './conditions';
-import { computeSha256 } from '../module/sha256';
 
 function generateImageBytes(target: FirmwareTarget, sizeBytes: number) {
   const seed = target.charCodeAt(0);
@@ -14,7 +15,7 @@ function createSampleImage(
   version: string,
   sizeBytes: number,
 ): FirmwareImage {
-  const checksum = computeSha256(generateImageBytes(target, sizeBytes));
+  const checksum = sha256(generateImageBytes(target, sizeBytes));
   return { target, version, sizeBytes, checksum, source: 'bundled' };
 }
 

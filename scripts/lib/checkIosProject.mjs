@@ -27,6 +27,11 @@ function checkInfoPlist(infoPlist, fontFileNames) {
     'UIInterfaceOrientationLandscapeLeft',
     'UIInterfaceOrientationLandscapeRight',
   ]);
+  reportCheck(
+    'iOS adopts the scene life cycle, which the iOS 27 SDK requires at launch',
+    'UIApplicationSceneManifest' in infoPlist,
+    true,
+  );
   reportCheck('iOS follows the system appearance', infoPlist.UIUserInterfaceStyle, 'Automatic');
   reportCheck('iOS embeds every font', infoPlist.UIAppFonts?.toSorted(), fontFileNames);
 }

@@ -1,5 +1,5 @@
 import type { EqCurve } from './amplifier';
-import type { FilterSlope } from './settings/ampSettings';
+import type { AmpSettings, FilterSlope } from './settings/ampSettings';
 import { BAND_COUNT } from './settings/definitions';
 
 // The amplifier does not report its filter designs, so these functions model conventional ones.
@@ -45,27 +45,28 @@ export function computeEqualizerGainDb(curve: EqCurve, frequencyHz: number): num
   );
 }
 
-/** Butterworth at 12 dB per octave, Linkwitz-Riley at 24 dB per octave. */
-export function computeLowPassGainDb(
-  frequencyHz: number,
-  cutoffHz: number,
-  slope: FilterSlope,
-): number {
-  return (slope === 12 ? -10 : -20) * Math.log10(1 + (frequencyHz / cutoffHz) ** 4);
+/**
+ * Butterworth at 12 dB per octave, Linkwitz-Riley at 24. `ratio` is the frequency divided by the
+ * cutoff for a low-pass filter, and its reciprocal for a high-pass filter.
+ */
+function computeCrossoverGainDb(ratio: number, slope: FilterSlope = 12): number {
+  return (slope === 12 ? -10 : -20) * Math.log10(1 + ratio ** 4);
 }
 
-/** The mirror image of the low-pass filter about the cutoff frequency. */
-export function computeHighPassGainDb(
-  frequencyHz: number,
-  cutoffHz: number,
-  slope: FilterSlope,
-): number {
-  return computeLowPassGainDb(cutoffHz, frequencyHz, slope);
+/** The subsonic filter is a fourth-order Butterworth high-pass. LFE bypasses the crossover. */
+export function computeSubwooferGainDb(settings: AmpSettings, frequencyHz: number): number {
+  const { 'sub.subsonicHz': subsonicHz = 0, 'sub.crossoverHz': crossoverHz } = settings;
+  const subsonicGainDb = -10 * Math.log10(1 + (subsonicHz / frequencyHz) ** 8);
+  if (!crossoverHz || settings['sub.mode'] === 'lfe') return subsonicGainDb;
+  return (
+    subsonicGainDb + computeCrossoverGainDb(frequencyHz / crossoverHz, settings['sub.slopeDbOct'])
+  );
 }
 
-/** Fourth-order Butterworth high-pass. */
-export function computeSubsonicGainDb(frequencyHz: number, cutoffHz: number): number {
-  return -10 * Math.log10(1 + (cutoffHz / frequencyHz) ** 8);
+export function computeMainsGainDb(settings: AmpSettings, frequencyHz: number): number {
+  const crossoverHz = settings['sub.crossoverHz'];
+  if (!crossoverHz || !settings['sub.mainsHighPass']) return 0;
+  return computeCrossoverGainDb(crossoverHz / frequencyHz, settings['sub.slopeDbOct']);
 }
 
 /** Samples `computeGainDb` at logarithmically spaced frequencies, both ends included. */

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { colorScheme, vars } from 'nativewind';
 import { createContext, type ReactNode, use, useEffect } from 'react';
 import { useColorScheme, View, type ViewProps } from 'react-native';
@@ -35,6 +36,7 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps) {
 
   return (
     <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <ThemeScope className="flex-1">
         <View className="flex-1 bg-background">{children}</View>
       </ThemeScope>

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const MIN_FULL_SIDE_BAR_WIDTH = 1100;
 const MIN_TWO_COLUMN_WIDTH = 900;
 const MIN_REGULAR_WIDTH = 720;
+const MIN_REGULAR_HEIGHT = 720;
 
 interface Layout {
   /** The side bar is an icon rail. */
@@ -11,6 +12,8 @@ interface Layout {
   isStacked: boolean;
   /** Rows have no room for secondary content. */
   isNarrow: boolean;
+  /** The header and the side bar use less height. */
+  isShort: boolean;
 }
 
 export function useLayout(): Layout {
@@ -19,5 +22,6 @@ export function useLayout(): Layout {
     hasRail: width < MIN_FULL_SIDE_BAR_WIDTH,
     isStacked: width < MIN_TWO_COLUMN_WIDTH || width < height,
     isNarrow: width < MIN_REGULAR_WIDTH,
+    isShort: height < MIN_REGULAR_HEIGHT,
   };
 }

@@ -17,6 +17,8 @@ const VARIANTS: Record<ButtonVariant, { surfaceClass: string; color: ColorToken 
 
 export interface ButtonProps {
   label: string;
+  /** Extends `label` for screen readers, where several buttons share it. */
+  accessibleName?: string;
   icon?: LucideIcon;
   variant?: ButtonVariant;
   /** Shows only the icon. `label` remains the accessible name. */
@@ -28,6 +30,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibleName = label,
   icon,
   variant = 'secondary',
   isIconOnly = false,
@@ -38,7 +41,7 @@ export function Button({
   const { surfaceClass, color } = VARIANTS[variant];
   return (
     <ScalePressable
-      aria-label={label}
+      aria-label={accessibleName}
       disabled={isDisabled}
       onPress={() => onPress()}
       className={className}

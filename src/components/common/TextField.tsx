@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -10,6 +10,7 @@ import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 
 interface TextFieldProps extends Omit<TextInputProps, 'className' | 'style'> {
+  ref?: Ref<TextInput>;
   label: string;
   icon?: LucideIcon;
   errorMessage?: string | null;

@@ -73,6 +73,7 @@ export function SegmentedControl<Value extends string | number>({
             variant={hasSmallText ? 'captionStrong' : 'strong'}
             color={isSelected ? 'foreground' : 'muted'}
             numberOfLines={1}
+            hasLimitedSpace
             className="shrink"
           >
             {segment.label}

@@ -123,7 +123,7 @@ export function Slider(control: NumberControlProps) {
         <AppText
           variant={isNarrow ? 'numberSmall' : 'number'}
           color={value === 0 ? 'muted' : 'foreground'}
-          maxFontSizeMultiplier={1.15}
+          hasLimitedSpace
         >
           {formatNumber(value, definition)}
         </AppText>

@@ -14,7 +14,7 @@ interface DialogProps {
   message?: string;
   /** Stays visible above the buttons while `children` scroll. */
   footer?: ReactNode;
-  actions: ButtonProps[];
+  actions?: ButtonProps[];
   /** Called for a tap outside, Android's Back and the screen reader's escape gesture. */
   onDismiss?: () => void;
   children?: ReactNode;
@@ -54,11 +54,13 @@ export function Dialog({ title, message, footer, actions, onDismiss, children }:
               </ScrollView>
               <View className="gap-5 px-6 pb-6 pt-4">
                 {footer}
-                <View className="flex-row gap-3">
-                  {actions.map((action) => (
-                    <Button key={action.label} className="flex-1" {...action} />
-                  ))}
-                </View>
+                {actions && (
+                  <View className="flex-row gap-3">
+                    {actions.map((action) => (
+                      <Button key={action.label} className="flex-1" {...action} />
+                    ))}
+                  </View>
+                )}
               </View>
             </View>
           </View>

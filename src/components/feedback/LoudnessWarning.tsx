@@ -12,10 +12,17 @@ function describeLoudChange({ key, value }: SettingChange): string {
 interface LoudnessWarningProps {
   /** The result of `findLoudChanges`. */
   loudChanges: SettingChange[];
+  /** Introduces the warnings, where they apply to only one of several choices. */
+  title?: string;
   children?: ReactNode;
 }
 
-export function LoudnessWarning({ loudChanges, children }: LoudnessWarningProps) {
+export function LoudnessWarning({ loudChanges, title, children }: LoudnessWarningProps) {
   if (loudChanges.length === 0) return null;
-  return <Notice title={loudChanges.map(describeLoudChange).join(' ')}>{children}</Notice>;
+  const warnings = loudChanges.map(describeLoudChange).join(' ');
+  return (
+    <Notice title={title ?? warnings} message={title && warnings}>
+      {children}
+    </Notice>
+  );
 }

@@ -15,7 +15,7 @@ interface NoticeProps {
   icon?: LucideIcon;
   tone?: Tone;
   title: string;
-  message?: string;
+  message?: ReactNode;
   actions?: { label: string; onPress: () => unknown }[];
   children?: ReactNode;
 }
@@ -40,7 +40,7 @@ export function Notice({
             <AppText variant="strong" color={color}>
               {title}
             </AppText>
-            {message && ` ${message}`}
+            {message ? <> {message}</> : null}
           </AppText>
         </View>
         {actions.map(({ label, onPress }) => (

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
+import { Spinner } from '../common/Spinner';
 import type { Tone } from '../common/tones';
 
 export interface StatusContent {
@@ -15,29 +16,39 @@ export interface StatusContent {
   message: string;
 }
 
-/** An empty, waiting or error state. `children` are its actions. */
+interface StatusMessageProps extends StatusContent {
+  isWaiting?: boolean;
+  /** The actions. */
+  children?: ReactNode;
+}
+
+/** An empty, waiting or error state. */
 export function StatusMessage({
   icon,
   tone,
   title,
   message,
+  isWaiting = false,
   children,
-}: StatusContent & { children?: ReactNode }) {
+}: StatusMessageProps) {
   useAnnouncement(title);
   return (
     <View className="items-center gap-6">
       <IconTile icon={icon} tone={tone} isLarge />
       <View className="max-w-[420px] gap-1.5">
-        <AppText role="heading" variant="title" className="text-center">
-          {title}
-        </AppText>
+        <View className="flex-row items-center justify-center gap-3">
+          {isWaiting && <Spinner />}
+          <AppText role="heading" variant="title" className="shrink text-center">
+            {title}
+          </AppText>
+        </View>
         <AppText color="muted" className="text-center">
           {message}
         </AppText>
       </View>
-      {children ? (
+      {Children.toArray(children).length > 0 && (
         <View className="flex-row flex-wrap justify-center gap-3 self-stretch">{children}</View>
-      ) : null}
+      )}
     </View>
   );
 }

@@ -9,7 +9,7 @@ interface GraphLabelProps {
   x: number;
   /** The vertical center of the text. */
   y: number;
-  anchor?: 'middle' | 'end';
+  anchor?: 'start' | 'middle' | 'end';
   color?: ColorToken;
   children: string;
 }

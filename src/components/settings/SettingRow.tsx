@@ -10,7 +10,6 @@ interface SettingRowProps {
   icon?: LucideIcon;
   tone?: Tone;
   title: string;
-  /** Text, or a component that renders text and subscribes to a changing value by itself. */
   description?: ReactNode;
   /** The control at the end of the row. */
   children?: ReactNode;

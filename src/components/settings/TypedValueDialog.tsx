@@ -16,7 +16,7 @@ import { Button } from '../common/Button';
 import { TextField } from '../common/TextField';
 import { ConnectionNotice } from '../feedback/ConnectionNotice';
 import { Dialog } from '../feedback/Dialog';
-import { useConfirmation } from '../feedback/useConfirmation';
+import { usePrompts } from '../feedback/usePrompts';
 
 interface TypedValueDialogProps {
   settingKey: NumberKey;
@@ -26,7 +26,7 @@ interface TypedValueDialogProps {
 export function TypedValueDialog({ settingKey: key, onClose }: TypedValueDialogProps) {
   const { edits } = useActions();
   const { settingsStore } = useStores();
-  const requestConfirmation = useConfirmation();
+  const { requestConfirmation } = usePrompts();
   const definition = getNumberDefinition(key, useInputs());
   const currentValue = useDisplayedNumber(key) ?? definition.min;
   const isLocked = useIsSettingLocked(key);

@@ -92,3 +92,9 @@ export function parseInputOrder(value: string): string[] {
 export function serializeInputOrder(inputIds: string[]): string {
   return inputIds.join(',');
 }
+
+export function moveInput(inputOrder: string, fromIndex: number, toIndex: number): string {
+  const inputIds = parseInputOrder(inputOrder);
+  inputIds.splice(toIndex, 0, ...inputIds.splice(fromIndex, 1));
+  return serializeInputOrder(inputIds);
+}

@@ -1,12 +1,10 @@
 import {
   type AmpSettings,
-  getSourceInputId,
-  isBandKey,
   isSourceLevelKey,
   type SettingChange,
   type SettingKey,
 } from './ampSettings';
-import { isUserCurveActive } from './equalizer';
+import { isAudible } from './audibility';
 import { getChangeDelta, isProtectionKey, loosensProtection } from './loudness';
 import { diffSettings } from './operations';
 
@@ -22,25 +20,6 @@ const MODE_KEYS: SettingKey[] = ['input', 'channelMode', 'eqMode', 'sub.mode', '
 function isFallingLevel(change: SettingChange): boolean {
   const isLevel = LEVEL_KEYS.includes(change.key) || isSourceLevelKey(change.key);
   return isLevel && getChangeDelta(change) < 0;
-}
-
-/** Returns whether `key` affects the output under the modes and the input of `settings`. */
-function isAudible(key: SettingKey, settings: AmpSettings): boolean {
-  if (key === 'leftLevel' || key === 'rightLevel') return settings.channelMode === 'level';
-  if (key === 'balance') return settings.channelMode === 'balance';
-  if (isSourceLevelKey(key)) {
-    return settings.channelMode === 'bySource' && settings.input === getSourceInputId(key);
-  }
-  if (isBandKey(key)) return isUserCurveActive(settings);
-  if (key === 'sub.mainsHighPass') return true;
-
-  const isSubwooferOn = settings['sub.enabled'] !== false;
-  if (key === 'sub.crossoverHz' || key === 'sub.slopeDbOct') {
-    const isLowPassOn = isSubwooferOn && settings['sub.mode'] !== 'lfe';
-    return isLowPassOn || settings['sub.mainsHighPass'] === true;
-  }
-  if (key === 'subOutLevel' || key.startsWith('sub.')) return isSubwooferOn;
-  return true;
 }
 
 /** Returns the filter whose write keeps the subsonic rule satisfied before the other moves. */

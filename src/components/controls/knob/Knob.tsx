@@ -78,7 +78,7 @@ export function Knob({ isLarge = false, ...control }: NumberControlProps & { isL
             <AppText
               aria-hidden
               variant={isLarge ? 'subtitle' : 'strong'}
-              maxFontSizeMultiplier={1.15}
+              hasLimitedSpace
               numberOfLines={1}
               className="min-w-[76px] shrink text-center"
             >

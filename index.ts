@@ -1,0 +1,11 @@
+import '@/theme/global.css';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/app/App';
+import { createNativeServices } from '@/platform/nativeServices';
+
+const services = createNativeServices();
+
+registerRootComponent(() => createElement(App, { services }));

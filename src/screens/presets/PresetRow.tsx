@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
+import { ScalePressable } from '@/components/common/ScalePressable';
+import { CurveThumbnail } from '@/components/graphs/CurveThumbnail';
+import { formatDay } from '@/domain/dates';
+import type { PresetProgram } from '@/domain/presets/preset';
+import { useIsPresetUnsaved } from '@/hooks/presetHooks';
+import { useSession } from '@/hooks/storeHooks';
+import { joinClasses } from '@/theme/joinClasses';
+
+interface PresetRowProps {
+  preset: PresetProgram;
+  isSelected: boolean;
+  onSelect: (presetId: string) => void;
+}
+
+export function PresetRow({ preset, isSelected, onSelect }: PresetRowProps) {
+  const isActive = useSession((session) => session.activePresetId === preset.id);
+  const isUnsaved = useIsPresetUnsaved(preset.id);
+  return (
+    <ScalePressable
+      aria-selected={isSelected}
+      onPress={() => onSelect(preset.id)}
+      surfaceClassName={joinClasses(
+        'flex-row items-center gap-3 rounded-control px-3 py-3.5',
+        isSelected ? 'bg-control' : 'bg-card',
+      )}
+    >
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <AppText variant="strong" numberOfLines={2} className="shrink">
+            {preset.name}
+          </AppText>
+          {isUnsaved ? (
+            <Badge label="Not saved" tone="destructive" />
+          ) : (
+            isActive && <Badge label="Active" />
+          )}
+        </View>
+        <AppText variant="caption" color="muted" numberOfLines={1}>
+          {preset.ampModel} · {formatDay(preset.updatedAt)}
+        </AppText>
+        {preset.notes !== '' && (
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {preset.notes}
+          </AppText>
+        )}
+      </View>
+      <CurveThumbnail curve={preset.eqCurve} isHighlighted={isSelected} />
+    </ScalePressable>
+  );
+}
