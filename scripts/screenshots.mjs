@@ -14,7 +14,7 @@ import * as updateScenes from './scenes/update.mjs';
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_DELAY_MS = 600;
 const HIDE_DEV_TOOLS_CSS =
-  '[aria-label="Dev panel"], #error-toast, #error-overlay { display: none !important }';
+  '[aria-label="Dev panel"], .__expo_fast_refresh, #error-toast, #error-overlay { display: none !important }';
 
 const ALL_SCENES = {
   ...mainScenes,

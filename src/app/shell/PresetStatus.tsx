@@ -21,9 +21,13 @@ export function PresetStatus({ onOpenPresets }: { onOpenPresets: () => void }) {
   const isDirty = useSession((session) => session.dirty);
   const isUpdating = useSession((session) => session.connection === 'updating');
   const canSave = useSession(selectCanSave);
+  const name = preset?.name ?? 'No preset';
   return (
     <View className="shrink flex-row items-center gap-2">
       <ScalePressable
+        aria-label={[name, isUnsaved && 'not saved', isDirty && 'edited']
+          .filter(Boolean)
+          .join(', ')}
         accessibilityHint="Opens Presets"
         disabled={isUpdating}
         onPress={onOpenPresets}
@@ -40,7 +44,7 @@ export function PresetStatus({ onOpenPresets }: { onOpenPresets: () => void }) {
           numberOfLines={1}
           className="shrink"
         >
-          {preset?.name ?? 'No preset'}
+          {name}
         </AppText>
         {isUnsaved && <Badge label="Not saved" tone="destructive" />}
         {isDirty && <Badge label="Edited" tone="warning" />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -8,6 +8,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from '../common/AppText';
 import { Button, type ButtonProps } from '../common/Button';
 import { SafeArea } from '../common/SafeArea';
+
+const FADE_IN = { from: { opacity: 0 }, to: { opacity: 1 } };
 
 interface DialogProps {
   title: string;
@@ -25,7 +27,7 @@ export function Dialog({ title, message, footer, actions, onDismiss, children }:
   useAndroidBack(true, onDismiss);
   useAnnouncement(title);
   return (
-    <Animated.View entering={FadeIn.duration(120)} style={{ flex: 1 }}>
+    <Animated.View style={{ flex: 1, animationName: FADE_IN, animationDuration: 120 }}>
       <View className="absolute inset-0 bg-scrim" />
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <SafeArea>

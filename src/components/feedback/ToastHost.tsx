@@ -1,10 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
+import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
+import { useSession } from '@/hooks/storeHooks';
 import type { ToastKind } from '@/store/stores';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -12,25 +14,28 @@ import { MAX_FONT_SCALE } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
 const TOAST_WIDTH = 420;
-/** Clears the comparison bar and the buttons at the bottom of a screen. */
-const BOTTOM_OFFSET = 96;
+const BOTTOM_OFFSET = 8;
+const COMPARISON_BAR_HEIGHT = 136;
 const DURATIONS_MS: Record<ToastKind, number> = { success: 2500, info: 4000, error: 6000 };
 
 export function showToast(kind: ToastKind, message: string) {
   // With the message as its id, a repeated toast replaces itself.
   toast[kind](message, { id: message, duration: DURATIONS_MS[kind] });
-  AccessibilityInfo.announceForAccessibility(message);
+  // The toast's live region works only on Android.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function ToastHost() {
   const { colors, isDark } = useTheme();
   const { width } = useWindowDimensions();
+  const isComparing = useSession((session) => session.comparison !== null);
   const insets = useSafeAreaInsets();
   return (
     <Toaster
       theme={isDark ? 'dark' : 'light'}
+      animation={{ enter: FadeInDown.duration(200), exit: FadeOut.duration(150) }}
       position="bottom-center"
-      offset={insets.bottom + BOTTOM_OFFSET}
+      offset={insets.bottom + BOTTOM_OFFSET + (isComparing ? COMPARISON_BAR_HEIGHT : 0)}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       positionerStyle={{ width: TOAST_WIDTH, left: (width - TOAST_WIDTH) / 2 }}
       icons={{

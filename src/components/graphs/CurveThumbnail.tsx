@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import type { EqCurve } from '@/domain/amplifier';
 import { useTheme } from '@/theme/ThemeProvider';
 
-const WIDTH = 58;
+const WIDTH = 54;
 const HEIGHT = 26;
 const PADDING = 2;
 /** Typical curves stay within this gain, so scaling to it keeps their shape visible. */

@@ -1,6 +1,6 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import { useRef, useState } from 'react';
-import { type TextInput, View } from 'react-native';
+import { ScrollView, type TextInput, View } from 'react-native';
 
 import { validateDetails } from '@/domain/presets/details';
 import type { PresetDetails, PresetProgram } from '@/domain/presets/preset';
@@ -23,6 +23,7 @@ export function PresetSheet({ preset, onClose }: PresetSheetProps) {
   const { colors } = useTheme();
   const presets = usePresets((state) => state.presets);
   const sheetRef = useRef<TrueSheet>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const nameInputRef = useRef<TextInput>(null);
   const resultRef = useRef<PresetDetails | null>(null);
   const initialDetails = { name: preset?.name ?? '', notes: preset?.notes ?? '' };
@@ -51,6 +52,7 @@ export function PresetSheet({ preset, onClose }: PresetSheetProps) {
   return (
     <TrueSheet
       ref={sheetRef}
+      scrollableRef={scrollViewRef}
       detents={['auto']}
       initialDetentIndex={0}
       maxContentWidth={560}
@@ -62,33 +64,31 @@ export function PresetSheet({ preset, onClose }: PresetSheetProps) {
       onDismissAttempt={() => setHasTriedToDismiss(true)}
       onDidDismiss={() => onClose(resultRef.current)}
     >
-      <ThemeScope className="gap-4 p-6 pt-8">
-        <AppText role="heading" variant="title">
-          {preset ? 'Rename preset' : 'Save as a new preset'}
-        </AppText>
-        <PresetForm
-          details={details}
-          errors={hasSubmitted ? errors : null}
-          nameInputRef={nameInputRef}
-          onChange={setDetails}
-          onSubmit={submitDetails}
-        />
-        {hasTriedToDismiss && (
-          <Notice
-            title="Discard what you typed?"
-            actions={[{ label: 'Discard', onPress: () => closeSheet(null) }]}
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+        <ThemeScope className="gap-4 p-6 pt-7">
+          {/* The buttons are at the top, where the keyboard cannot cover them. */}
+          <View className="flex-row items-center gap-3">
+            <AppText role="heading" variant="title" className="flex-1">
+              {preset ? 'Rename preset' : 'New preset'}
+            </AppText>
+            <Button label="Cancel" onPress={() => closeSheet(null)} />
+            <Button label="Save preset" variant="primary" onPress={submitDetails} />
+          </View>
+          {hasTriedToDismiss && (
+            <Notice
+              title="Discard what you typed?"
+              actions={[{ label: 'Discard', onPress: () => closeSheet(null) }]}
+            />
+          )}
+          <PresetForm
+            details={details}
+            errors={hasSubmitted ? errors : null}
+            nameInputRef={nameInputRef}
+            onChange={setDetails}
+            onSubmit={submitDetails}
           />
-        )}
-        <View className="flex-row gap-3 pt-1">
-          <Button label="Cancel" className="flex-1" onPress={() => closeSheet(null)} />
-          <Button
-            label="Save preset"
-            variant="primary"
-            className="flex-1"
-            onPress={submitDetails}
-          />
-        </View>
-      </ThemeScope>
+        </ThemeScope>
+      </ScrollView>
     </TrueSheet>
   );
 }

@@ -39,7 +39,7 @@ export function ModeChips() {
               className="flex-1"
               surfaceClassName={joinClasses(
                 'items-center rounded-xl border',
-                isStacked ? 'gap-0.5 py-2.5' : 'h-[54px] flex-row justify-between px-4',
+                isStacked ? 'gap-0.5 py-2.5' : 'h-[54px] flex-row justify-evenly',
                 isSelected ? 'border-accent bg-accent-subtle' : 'border-border bg-card',
               )}
             >

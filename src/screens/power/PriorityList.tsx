@@ -55,6 +55,8 @@ export function PriorityList({ isDisabled }: { isDisabled: boolean }) {
               columnGap={ROW_GAP}
               sortEnabled={!isLocked}
               dragActivationDelay={0}
+              // The default of 5 points cancels a drag that starts quickly.
+              dragActivationFailOffset={MAX_ROW_HEIGHT}
               activeItemScale={1.03}
               inactiveItemOpacity={0.7}
               overDrag="none"
@@ -77,7 +79,7 @@ export function PriorityList({ isDisabled }: { isDisabled: boolean }) {
         )}
       </MeasuredArea>
       <AppText variant="caption" color="muted">
-        When two inputs play at once, the earlier one wins. Drag to reorder.
+        If two play at once, the first wins. Drag to reorder.
       </AppText>
     </>
   );

@@ -4,22 +4,21 @@ import { Toggle } from '@/components/controls/Toggle';
 import { ConnectionNotice } from '@/components/feedback/ConnectionNotice';
 import { Dialog } from '@/components/feedback/Dialog';
 import { LoudnessWarning } from '@/components/feedback/LoudnessWarning';
-import { Notice } from '@/components/feedback/Notice';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { ChangeList } from '@/components/settings/ChangeList';
 import { SettingRow } from '@/components/settings/SettingRow';
 import { formatCount } from '@/domain/formatCount';
-import { adaptPresetSettings } from '@/domain/presets/adaptation';
 import type { PresetProgram } from '@/domain/presets/preset';
 import { findLoudChanges } from '@/domain/settings/loudness';
 import { diffSettings } from '@/domain/settings/operations';
 import { useActions } from '@/hooks/appContext';
-import { useConfirmedSettings, useInputs } from '@/hooks/settingHooks';
+import { useConfirmedSettings } from '@/hooks/settingHooks';
 import { useSession } from '@/hooks/storeHooks';
 import { selectCanStartOperation } from '@/store/session/sessionStore';
 import type { PlanProgress } from '@/store/settings/planRunner';
 
-import { useModelMismatch } from './useModelMismatch';
+import { MismatchWarning } from './MismatchWarning';
+import { useAdaptedPreset } from './useAdaptedPreset';
 
 function describePlan(changeCount: number, ampModel: string | undefined): string {
   if (changeCount === 0) return `The ${ampModel} already has these settings.`;
@@ -42,12 +41,11 @@ export function ApplyDialog({ preset, onClose }: { preset: PresetProgram; onClos
   const ampModel = useSession((session) => session.amplifier?.ampModel);
   const canApply = useSession(selectCanStartOperation);
   const confirmedSettings = useConfirmedSettings();
-  const mismatch = useModelMismatch(preset);
+  const { target } = useAdaptedPreset(preset);
   const [shouldKeepVolume, setShouldKeepVolume] = useState(false);
   const [progress, setProgress] = useState<PlanProgress | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
-  const { target } = adaptPresetSettings(preset.settings, confirmedSettings, useInputs());
   const loudChanges = findLoudChanges(confirmedSettings, target);
   const changes = diffSettings(confirmedSettings, target).filter(
     ({ key }) => !(shouldKeepVolume && key === 'masterVolume'),
@@ -105,7 +103,7 @@ export function ApplyDialog({ preset, onClose }: { preset: PresetProgram; onClos
         },
       ]}
     >
-      {mismatch && !hasFailed && <Notice {...mismatch} />}
+      {!hasFailed && <MismatchWarning preset={preset} />}
       <ChangeList changes={changes} />
     </Dialog>
   );

@@ -28,7 +28,7 @@ export function PresetCurve({ curve, reference }: PresetCurveProps) {
         <LegendItem label="Preset" color="accent" />
         {reference && <LegendItem label={reference.label} color="muted" isDashed />}
       </GraphHeader>
-      <GraphCanvas label="Estimated response of the preset" minHeight={96} maxHeight={230}>
+      <GraphCanvas label="Estimated response of the preset" minHeight={96} maxHeight={300}>
         {({ width, height }) => {
           const area = { left: 0, right: width, top: 4, bottom: height - 4 };
           const scale = createGraphScale(area, EQUALIZER_RANGE, {

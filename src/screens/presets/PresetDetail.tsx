@@ -40,7 +40,10 @@ export function PresetDetail({ preset, onSelect }: PresetDetailProps) {
 
   return (
     <Card className="flex-1">
-      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-3 px-5 pt-5">
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerClassName="grow gap-3.5 px-5 pb-2 pt-5"
+      >
         <View className="flex-row gap-3">
           <View className="flex-1">
             <AppText role="heading" variant="title">
@@ -67,7 +70,7 @@ export function PresetDetail({ preset, onSelect }: PresetDetailProps) {
           <PresetSummary preset={preset} />
         )}
       </ScrollView>
-      <View className="gap-3 px-5 pb-5 pt-3">
+      <View className="gap-3 border-t border-border px-5 py-3">
         {!amplifier && (
           <AppText variant="caption" color="muted" className="text-center">
             Connect to an amplifier to apply or compare this preset.

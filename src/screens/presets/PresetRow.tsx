@@ -19,8 +19,12 @@ interface PresetRowProps {
 export function PresetRow({ preset, isSelected, onSelect }: PresetRowProps) {
   const isActive = useSession((session) => session.activePresetId === preset.id);
   const isUnsaved = useIsPresetUnsaved(preset.id);
+  const subtitle = `${preset.ampModel} · ${formatDay(preset.updatedAt)}`;
+  const statusLabel = isUnsaved ? 'Not saved' : isActive && 'Active';
   return (
     <ScalePressable
+      aria-label={[preset.name, subtitle, statusLabel, preset.notes].filter(Boolean).join(', ')}
+      accessibilityHint="Shows this preset"
       aria-selected={isSelected}
       onPress={() => onSelect(preset.id)}
       surfaceClassName={joinClasses(
@@ -33,14 +37,10 @@ export function PresetRow({ preset, isSelected, onSelect }: PresetRowProps) {
           <AppText variant="strong" numberOfLines={2} className="shrink">
             {preset.name}
           </AppText>
-          {isUnsaved ? (
-            <Badge label="Not saved" tone="destructive" />
-          ) : (
-            isActive && <Badge label="Active" />
-          )}
+          {statusLabel && <Badge label={statusLabel} tone={isUnsaved ? 'destructive' : 'accent'} />}
         </View>
         <AppText variant="caption" color="muted" numberOfLines={1}>
-          {preset.ampModel} · {formatDay(preset.updatedAt)}
+          {subtitle}
         </AppText>
         {preset.notes !== '' && (
           <AppText variant="caption" color="muted" numberOfLines={1}>

@@ -1,16 +1,17 @@
 import { LoudnessWarning } from '@/components/feedback/LoudnessWarning';
-import { Notice } from '@/components/feedback/Notice';
 import { usePrompts } from '@/components/feedback/usePrompts';
 import { useSaveFlows } from '@/components/presets/useSaveFlows';
-import { createComparison } from '@/domain/presets/comparison';
+import { COMPARISON_SHARED_KEYS } from '@/domain/presets/comparison';
 import type { PresetProgram } from '@/domain/presets/preset';
 import { findLoudChanges } from '@/domain/settings/loudness';
+import { omitSettings } from '@/domain/settings/operations';
 import { useActions } from '@/hooks/appContext';
-import { useConfirmedSettings, useInputs } from '@/hooks/settingHooks';
+import { useConfirmedSettings } from '@/hooks/settingHooks';
 import { useDialogs } from '@/hooks/useDialogs';
 
 import { ApplyDialog } from './ApplyDialog';
-import { useModelMismatch } from './useModelMismatch';
+import { MismatchWarning } from './MismatchWarning';
+import { useAdaptedPreset } from './useAdaptedPreset';
 
 /** The dialog sequences that send `preset` to the amplifier. */
 export function useApplyFlows(preset: PresetProgram) {
@@ -19,8 +20,7 @@ export function useApplyFlows(preset: PresetProgram) {
   const { requestConfirmation } = usePrompts();
   const { offerToSave } = useSaveFlows();
   const confirmedSettings = useConfirmedSettings();
-  const inputs = useInputs();
-  const mismatch = useModelMismatch(preset);
+  const { target, hasMismatch } = useAdaptedPreset(preset);
 
   async function applyPreset() {
     if (!(await offerToSave(preset))) return;
@@ -28,15 +28,15 @@ export function useApplyFlows(preset: PresetProgram) {
   }
 
   async function confirmComparison() {
-    const { settings } = createComparison(preset, confirmedSettings, inputs);
-    const loudChanges = findLoudChanges(settings.a, settings.b);
-    if (loudChanges.length === 0 && !mismatch) return true;
+    const sideBTarget = omitSettings(target, COMPARISON_SHARED_KEYS);
+    const loudChanges = findLoudChanges(confirmedSettings, sideBTarget);
+    if (loudChanges.length === 0 && !hasMismatch) return true;
     return requestConfirmation({
       title: `Compare with “${preset.name}”?`,
       message: 'The master volume and the input stay as they are. On side B:',
       content: (
         <>
-          {mismatch && <Notice {...mismatch} />}
+          <MismatchWarning preset={preset} />
           <LoudnessWarning loudChanges={loudChanges} />
         </>
       ),

@@ -16,11 +16,13 @@ export function InputCard() {
     icon: isNarrow ? undefined : INPUT_ICONS[kind],
   }));
   return (
-    <Card className={isNarrow ? 'gap-1 p-3' : 'flex-row items-center gap-6 p-3'}>
-      <View className="py-1 pl-2">
-        <SectionLabel>{getSettingLabel('input')}</SectionLabel>
-      </View>
-      <View className={isNarrow ? '' : 'flex-1'}>
+    <Card className="flex-row items-center gap-6 p-3">
+      {!isNarrow && (
+        <View className="pl-2">
+          <SectionLabel>{getSettingLabel('input')}</SectionLabel>
+        </View>
+      )}
+      <View className="flex-1">
         <SettingChoice settingKey="input" segments={segments} hasSmallText={isNarrow} />
       </View>
     </Card>

@@ -30,7 +30,7 @@ export function VolumeScreen() {
           <Column weight={1.1}>
             <KnobCard title="Master">
               <SettingKnob settingKey="masterVolume" isLarge />
-              <AppText variant="caption" color="muted" className="pt-2 text-center">
+              <AppText variant="caption" color="muted" className="py-1.5 text-center">
                 Drag to turn. Tap the number to type a value.
               </AppText>
             </KnobCard>
