@@ -22,6 +22,10 @@ const sharedConfig = {
     '^@dev/(.*)$': '<rootDir>/dev/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
   },
+  setupFilesAfterEnv: [
+    '<rootDir>/test/setup/failOnConsole.ts',
+    '<rootDir>/test/setup/listenerLimit.ts',
+  ],
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
 };
 
@@ -32,9 +36,9 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
+    testPathIgnorePatterns: ['/node_modules/', ...(platform === 'ios' ? ['android.test'] : [])],
     transform: { '\\.mjs$': 'babel-jest' },
     setupFiles: ['<rootDir>/test/setup/libraryMocks.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsole.ts'],
   };
 }
 
@@ -47,7 +51,8 @@ const logicProject = {
   transform: {
     '\\.m?[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
   },
-  setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsole.ts'],
+  setupFilesAfterEnv: [...sharedConfig.setupFilesAfterEnv, '<rootDir>/test/setup/properties.ts'],
+  globals: { PROPERTY_RUN_COUNT: 150 },
 };
 
 module.exports = {

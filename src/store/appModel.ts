@@ -55,7 +55,7 @@ export function createAppModel(services: Services, showToast: ShowToast) {
     };
   }
 
-  return { services, stores, actions, startModel };
+  return { services, link, stores, actions, startModel };
 }
 
 export type AppModel = ReturnType<typeof createAppModel>;

@@ -15,7 +15,7 @@ export function createTestEnvironment({
 } = {}) {
   const storage = createMemoryStorage(records);
   presets.forEach((sample) => writePreset(storage, createSamplePreset(sample)));
-  const environment = createFakeEnvironment({ storage, imageSizeBytes: 96 * 1024, ...options });
+  const environment = createFakeEnvironment({ storage, imageSizeBytes: 32 * 1024, ...options });
   const fakeModule = environment.modules.find(({ profile }) => profile.name === moduleName);
 
   function listCommands(op) {

@@ -1,3 +1,5 @@
+afterEach(() => jest.clearAllTimers());
+
 /** `nextTick` is not faked, and its callback runs once the microtask queue is empty. */
 async function flushPromises() {
   await Promise.resolve();

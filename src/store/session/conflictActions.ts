@@ -7,17 +7,23 @@ export function createConflictActions(
   { sessionStore, settingsStore, showToast }: ActionContext,
   { runExclusive, writeSettings }: PlanRunner,
 ) {
+  /** While the link is lost, the differences are out of date and cannot be resolved. */
+  function getResolvableConflict() {
+    const { conflict, connection } = sessionStore.getState();
+    return connection === 'ready' && !conflict?.isRestoring ? conflict : null;
+  }
+
   function keepAmplifierSettings() {
-    const { conflict } = sessionStore.getState();
-    if (!conflict || conflict.isRestoring) return;
+    const conflict = getResolvableConflict();
+    if (!conflict) return;
     const { confirmedSettings } = settingsStore.getState();
     const dirty = conflict.wasDirty || hasDifferences(confirmedSettings, conflict.sessionSettings);
     sessionStore.setState({ conflict: null, dirty });
   }
 
   async function restoreSessionSettings() {
-    const { conflict, connection } = sessionStore.getState();
-    if (!conflict || conflict.isRestoring || connection !== 'ready') return;
+    const conflict = getResolvableConflict();
+    if (!conflict) return;
     sessionStore.setState({ conflict: { ...conflict, isRestoring: true } });
 
     const { isComplete } = await runExclusive(() =>
