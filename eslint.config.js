@@ -95,5 +95,6 @@ module.exports = defineConfig([
   },
   ...LAYERS.map(createLayerConfig),
   { files: ['**/*.{js,mjs}', ...TEST_FILES], languageOptions: { globals: globals.node } },
-  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  // Tests are not type-checked, so the linter reports their undefined names.
+  { files: TEST_FILES, languageOptions: { globals: globals.jest }, rules: { 'no-undef': 'error' } },
 ]);

@@ -16,7 +16,7 @@ module.exports = {
       'inter-medium': ['Inter-Medium'],
       'inter-semibold': ['Inter-SemiBold'],
       'inter-bold': ['Inter-Bold'],
-      mono: ['FiraCode-Medium'],
+      'fira-code': ['FiraCode-Medium'],
     },
     extend: {
       borderRadius: { control: '10px', card: '14px', dialog: '18px' },

@@ -23,6 +23,11 @@ export interface ModuleConnection {
   isOpen: () => boolean;
 }
 
+interface ReceivedCommand {
+  command: Command;
+  fault: CommandFault | null;
+}
+
 interface CommandHandlers {
   selectFault: FaultSelector;
   executeCommand: (command: Command) => ReplyBody;
@@ -34,7 +39,7 @@ export function createModuleConnection(
   { selectFault, executeCommand }: CommandHandlers,
 ): ModuleConnection {
   const decoder = createFrameDecoder(commandSchema);
-  const commandQueue: Command[] = [];
+  const commandQueue: ReceivedCommand[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isOpen = true;
 
@@ -61,8 +66,7 @@ export function createModuleConnection(
     scheduleNextCommand();
   }
 
-  function processCommand(command: Command) {
-    const fault = selectFault(command);
+  function processCommand({ command, fault }: ReceivedCommand) {
     if (fault === 'disconnectBeforeCommand') return dropLink();
     if (fault === 'dropCommand') return scheduleNextCommand();
 
@@ -74,7 +78,9 @@ export function createModuleConnection(
 
   return {
     receiveBytes(bytes) {
-      commandQueue.push(...decoder.decodeFragment(bytes));
+      for (const command of decoder.decodeFragment(bytes)) {
+        commandQueue.push({ command, fault: selectFault(command) });
+      }
       if (timer === undefined) scheduleNextCommand();
     },
     close: closeConnection,

@@ -5,26 +5,27 @@ import { useActions, useServices } from '@/hooks/appContext';
 import { useSession } from '@/hooks/storeHooks';
 import { ConnectScreen } from '@/screens/connect/ConnectScreen';
 import { TabletRequiredScreen } from '@/screens/status/TabletRequiredScreen';
+import { selectHasAmplifier, selectIsUpdating } from '@/store/session/sessionStore';
 
 import { TabNavigator } from './TabNavigator';
 import type { TabName } from './tabs';
 
 export function RootScreen() {
   const { device } = useServices();
-  const { disconnectModule } = useActions().connection;
+  const { leaveSession } = useActions().connection;
   const { offerToSave } = useSaveFlows();
-  const hasAmplifier = useSession((session) => session.amplifier !== null);
-  const isUpdating = useSession((session) => session.connection === 'updating');
+  const hasAmplifier = useSession(selectHasAmplifier);
+  const isUpdating = useSession(selectIsUpdating);
   const [offlineTab, setOfflineTab] = useState<TabName | null>(null);
 
   function openOfflineTab(tabName: TabName) {
-    disconnectModule();
+    leaveSession();
     setOfflineTab(tabName);
   }
 
   async function chooseModule() {
     if (!(await offerToSave())) return;
-    disconnectModule();
+    leaveSession();
     setOfflineTab(null);
   }
 

@@ -3,6 +3,7 @@ import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 
 import { useSession } from '@/hooks/storeHooks';
 import { AmplifierRequiredScreen } from '@/screens/status/AmplifierRequiredScreen';
+import { selectHasAmplifier } from '@/store/session/sessionStore';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { Shell } from './shell/Shell';
@@ -18,7 +19,7 @@ interface TabContentProps {
 /** Unmounts a hidden tab, so that it neither re-renders during a drag nor keeps its timers. */
 function TabContent({ tab, onChooseModule }: TabContentProps) {
   const isFocused = useIsFocused();
-  const hasAmplifier = useSession((session) => session.amplifier !== null);
+  const hasAmplifier = useSession(selectHasAmplifier);
   if (!isFocused) return null;
   if (tab.requiresAmplifier && !hasAmplifier)
     return <AmplifierRequiredScreen onChooseModule={onChooseModule} />;

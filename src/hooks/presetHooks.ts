@@ -8,6 +8,6 @@ export function useActivePreset(): PresetProgram | undefined {
   return usePresets((state) => selectPreset(state, activePresetId));
 }
 
-export function useIsPresetUnsaved(presetId: string | undefined): boolean {
-  return usePresets(({ unsavedIds }) => unsavedIds.some((id) => id === presetId));
+export function useHasWriteFailed(presetId: string | undefined): boolean {
+  return usePresets(({ failedWriteIds }) => failedWriteIds.some((id) => id === presetId));
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { AmpInput, Amplifier } from '@/domain/amplifier';
+import type { AmpIdentity, AmpInput, Amplifier } from '@/domain/amplifier';
 import { eqCurveSchema, inputsSchema, rawSettingsSchema } from '@/domain/schemas';
 import type { AmpSettings, SettingEntry } from '@/domain/settings/ampSettings';
 import { listSettingKeys } from '@/domain/settings/operations';
@@ -55,8 +55,21 @@ function parseSettingsReply(value: unknown, inputs: AmpInput[]): AmpSettings {
   throw createCommandError('invalidReply', GET_SETTINGS, 'returned an out-of-range value');
 }
 
+/** A frame that lost a middle fragment can still be valid JSON, with fewer keys. */
+function assertNoKeyMissing(settings: AmpSettings, previousSettings: AmpSettings) {
+  const missingKey = listSettingKeys(previousSettings).find((key) => !(key in settings));
+  if (missingKey) throw createCommandError('invalidReply', GET_SETTINGS, `omitted ${missingKey}`);
+}
+
+function isSameIdentity(first: AmpIdentity, second: AmpIdentity): boolean {
+  return identitySchema.keyof().options.every((field) => first[field] === second[field]);
+}
+
 /** Reads the identity, the capabilities and the settings in one round trip. */
-export async function readAmplifier(link: ModuleLink): Promise<AmplifierSnapshot> {
+export async function readAmplifier(
+  link: ModuleLink,
+  previous?: AmplifierSnapshot,
+): Promise<AmplifierSnapshot> {
   const identityPromise = readIdentity(link);
   const valuesPromise = Promise.all([
     link.sendCommand(GET_CAPABILITIES),
@@ -68,9 +81,13 @@ export async function readAmplifier(link: ModuleLink): Promise<AmplifierSnapshot
   const [capabilitiesValue, settingsValue] = await valuesPromise;
 
   const capabilities = parseReplyValue(GET_CAPABILITIES, capabilitiesSchema, capabilitiesValue);
+  const settings = parseSettingsReply(settingsValue, capabilities.inputs);
+  if (previous && isSameIdentity(identity, previous.amplifier)) {
+    assertNoKeyMissing(settings, previous.settings);
+  }
   return {
     amplifier: { ...identity, ...capabilities, readAt: new Date().toISOString() },
-    settings: parseSettingsReply(settingsValue, capabilities.inputs),
+    settings,
   };
 }
 
@@ -81,9 +98,7 @@ export async function rereadSettings(
 ): Promise<AmpSettings> {
   const value = await link.sendCommand(GET_SETTINGS);
   const settings = parseSettingsReply(value, previous.amplifier.inputs);
-  // A frame that lost a middle fragment can still be valid JSON, with fewer keys.
-  const missingKey = listSettingKeys(previous.settings).find((key) => !(key in settings));
-  if (missingKey) throw createCommandError('invalidReply', GET_SETTINGS, `omitted ${missingKey}`);
+  assertNoKeyMissing(settings, previous.settings);
   return settings;
 }
 

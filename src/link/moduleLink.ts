@@ -33,14 +33,14 @@ export function createModuleLink(transport: BleTransport): ModuleLink {
   const linkLostListeners = new Set<() => void>();
   /** Modules whose GATT table may have changed through a firmware update. */
   const updatedModuleIds = new Set<string>();
-  let connected: { moduleId: string; channel: CommandChannel } | null = null;
+  let activeConnection: { moduleId: string; channel: CommandChannel } | null = null;
   let connectController = new AbortController();
   let closePromise = Promise.resolve();
 
   function disconnectModule() {
     connectController.abort();
-    if (connected) closePromise = connected.channel.closeChannel();
-    connected = null;
+    if (activeConnection) closePromise = activeConnection.channel.closeChannel();
+    activeConnection = null;
   }
 
   async function connectModule(moduleId: string) {
@@ -60,7 +60,7 @@ export function createModuleLink(transport: BleTransport): ModuleLink {
       profile: GATT_PROFILE,
       shouldRefreshServices: updatedModuleIds.has(moduleId),
       signal,
-      onFragment: (fragment) => connected?.channel.receiveFragment(fragment),
+      onFragment: (fragment) => activeConnection?.channel.receiveFragment(fragment),
       onDisconnect: handleLinkLost,
     });
     if (signal.aborted) {
@@ -73,12 +73,12 @@ export function createModuleLink(transport: BleTransport): ModuleLink {
       onReply: (event) => replyListeners.forEach((listener) => listener(event)),
       onWriteError: handleLinkLost,
     });
-    connected = { moduleId, channel };
+    activeConnection = { moduleId, channel };
   }
 
   function requireConnection() {
-    if (!connected) throw new LinkError('disconnected', 'No module is connected');
-    return connected;
+    if (!activeConnection) throw new LinkError('disconnected', 'No module is connected');
+    return activeConnection;
   }
 
   async function sendCommand(request: CommandRequest, signal?: AbortSignal) {
@@ -94,8 +94,8 @@ export function createModuleLink(transport: BleTransport): ModuleLink {
     sendCommand,
     onReply: (listener) => addListener(replyListeners, listener),
     onLinkLost: (listener) => addListener(linkLostListeners, listener),
-    isConnected: () => connected !== null,
-    getPendingCommandCount: () => connected?.channel.getPendingCommandCount() ?? 0,
+    isConnected: () => activeConnection !== null,
+    getPendingCommandCount: () => activeConnection?.channel.getPendingCommandCount() ?? 0,
     getFragmentBytes: () => requireConnection().channel.fragmentBytes,
   };
 }

@@ -3,6 +3,7 @@ import type { Unsubscribe } from '@/services/bleTransport';
 import type { Services } from '@/services/services';
 
 import { createFirmwareActions } from './firmware/firmwareActions';
+import { reviseUpdateResult } from './firmware/reviseUpdateResult';
 import { createHistoryActions } from './history/historyActions';
 import { createPreferenceActions } from './preferences/preferenceActions';
 import { createApplyActions } from './presets/applyActions';
@@ -40,7 +41,7 @@ export function createAppModel(services: Services, showToast: ShowToast) {
     history: createHistoryActions(context, planRunner),
     preferences,
     presets,
-    reset: createResetActions(context, { planRunner, preferences, presets }),
+    reset: createResetActions(context, { connection, planRunner, preferences, presets }),
     save: createSaveActions(context, planRunner, presets),
     scan: createScanActions(context),
   };
@@ -49,8 +50,10 @@ export function createAppModel(services: Services, showToast: ShowToast) {
     void preferences.loadPreferences();
     void presets.loadPresets();
     const stopMonitoring = monitorConnection(context, connection);
+    const stopRevisingResult = reviseUpdateResult(stores);
     return () => {
       stopMonitoring();
+      stopRevisingResult();
       connection.disconnectModule();
     };
   }

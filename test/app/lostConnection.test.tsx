@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { FACTORY_SA_250 } from '@dev/module/amplifierProfiles';
 import {
   advanceApp,
+  openTab,
   pressButton,
   renderConnectedApp,
   runAction,
@@ -139,4 +140,14 @@ describe('after the module was moved to another amplifier', () => {
 
     expect(readLastSavedPreset().settings).toMatchObject({ masterVolume: 40, eqMode: 'user' });
   });
+});
+
+test('a question about one amplifier closes when another is connected', async () => {
+  await openTab('Reset');
+  await pressButton('Reset amplifier');
+  await runAction(() => app.fakeModule.moveToAmplifier(FACTORY_SA_250), RECONNECT_DURATION_MS);
+
+  await pressButton('Continue');
+
+  expect(screen.queryByText('Reset the SA-250?')).toBeNull();
 });

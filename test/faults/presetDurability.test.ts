@@ -50,12 +50,12 @@ async function runOperations(records, operations) {
     startOperation(app, operation);
     await advanceTime(0);
 
-    const { presets, unsavedIds } = app.getPresetState();
+    const { presets, failedWriteIds } = app.getPresetState();
     if (operation.kind === 'delete') {
       savedPresets.delete(previousIds.find((id) => !presets.some((preset) => preset.id === id)));
     }
     for (const preset of presets) {
-      if (!unsavedIds.includes(preset.id)) savedPresets.set(preset.id, preset);
+      if (!failedWriteIds.includes(preset.id)) savedPresets.set(preset.id, preset);
     }
     if (operation.isFollowedByRestart) app = await launchModel(records, conditions);
   }

@@ -14,11 +14,10 @@ function createConflictMonitor() {
 
     onStart(app) {
       app.stores.sessionStore.subscribe(({ connection }, previous) => {
-        if (connection === previous.connection) return;
         const { confirmedSettings } = app.stores.settingsStore.getState();
         if (connection === 'lost') {
           settingsBeforeOutage = previous.conflict?.sessionSettings ?? confirmedSettings;
-        } else {
+        } else if (previous.connection === 'lost') {
           isUnresolved = !isDeepStrictEqual(confirmedSettings, settingsBeforeOutage);
         }
       });

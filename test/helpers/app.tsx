@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { App } from '@/app/App';
@@ -8,6 +9,7 @@ import { advanceTime } from './time';
 
 /** Longer than a preset takes to apply on the slowest link. */
 const ACTION_DURATION_MS = 1500;
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 // sonner-native keeps its toasts in a module-level store.
 beforeEach(() => void toast.dismiss());
@@ -46,7 +48,7 @@ export function pressButton(name, durationMs) {
 }
 
 export async function openTab(name) {
-  await pressControl('tab', new RegExp(`^${name}`), 50);
+  await pressControl(TAB_ROLE, new RegExp(`^${name}(, .*)?$`), 50);
 }
 
 export function connectToModule(moduleName = 'PM-1 4F2A') {

@@ -10,7 +10,7 @@ export function AmplifierChangeDialog() {
   const { dismissAmplifierChange } = useActions().connection;
   const { saveAsNew } = useSaveFlows();
   const amplifier = useSession((session) => session.amplifier);
-  const wasDirty = useSession((session) => session.amplifierChange?.wasDirty);
+  const hasUnsavedTuning = useSession((session) => session.amplifierChange?.hasUnsavedTuning);
   const content = {
     title: 'This is another amplifier',
     message: `The module is now in the ${amplifier?.ampModel} with serial ${amplifier?.ampSerial}. Faceplate read its settings and changed nothing.`,
@@ -20,11 +20,10 @@ export function AmplifierChangeDialog() {
     if (await saveAsNew()) dismissAmplifierChange();
   }
 
-  if (!wasDirty) {
+  if (!hasUnsavedTuning) {
     return (
       <Dialog
         {...content}
-        onDismiss={dismissAmplifierChange}
         actions={[{ label: 'Continue', variant: 'primary', onPress: dismissAmplifierChange }]}
       />
     );

@@ -11,6 +11,7 @@ import { useActions } from '@/hooks/appContext';
 import { useConfirmedSettings } from '@/hooks/settingHooks';
 import { useSession } from '@/hooks/storeHooks';
 
+/** It appears unprompted, so a stray tap or Back must not dismiss it and discard the user's values. */
 export function ConflictDialog() {
   const { keepAmplifierSettings, restoreSessionSettings } = useActions().conflict;
   const conflict = useSession((session) => session.conflict);
@@ -27,7 +28,6 @@ export function ConflictDialog() {
           ? 'Restoring your settings.'
           : `It differs from what you had in ${formatCount(changes.length, 'setting')}.`
       }
-      onDismiss={keepAmplifierSettings}
       footer={
         <LoudnessWarning
           title="If you restore yours:"

@@ -10,6 +10,7 @@ import { formatCount } from '@/domain/formatCount';
 import { useActions, useServices } from '@/hooks/appContext';
 import { useSession, useSettings } from '@/hooks/storeHooks';
 import type { ReconnectState } from '@/session/connection/reconnector';
+import { selectHasPendingValues } from '@/store/settings/settingsStore';
 
 const RECOVERY_DISPLAY_MS = 2500;
 
@@ -78,9 +79,7 @@ export function ConnectionBanner({ onChooseModule }: { onChooseModule: () => voi
   const reconnect = useSession((session) => session.reconnect);
   const [isVisible, setIsVisible] = useState(false);
   // Removing the banner moves the controls, which must not happen during a drag.
-  const isEditing = useSettings(
-    ({ pendingValues }) => isVisible && Object.keys(pendingValues).length > 0,
-  );
+  const isEditing = useSettings((state) => isVisible && selectHasPendingValues(state));
   if (reconnect && !isVisible) setIsVisible(true);
 
   useEffect(() => {

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { useActions } from '@/hooks/appContext';
 import { useHistory, useSession } from '@/hooks/storeHooks';
-import { selectCanStartOperation } from '@/store/session/sessionStore';
+import { selectCanStartOperation, selectHasAmplifier } from '@/store/session/sessionStore';
 import { joinClasses } from '@/theme/joinClasses';
 import { useLayout } from '@/theme/useLayout';
 
@@ -41,7 +41,7 @@ function HistoryButtons() {
 
 export function Header({ activeTab, onOpenTab }: ShellNavigation) {
   const { isNarrow, isShort } = useLayout();
-  const hasAmplifier = useSession((session) => session.amplifier !== null);
+  const hasAmplifier = useSession(selectHasAmplifier);
   const presetStatus = hasAmplifier && <PresetStatus onOpenPresets={() => onOpenTab('Presets')} />;
   return (
     <View className={joinClasses('gap-3 px-6', isShort ? 'py-2' : 'pb-4 pt-[22px]')}>

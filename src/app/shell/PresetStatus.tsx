@@ -7,9 +7,9 @@ import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { ScalePressable } from '@/components/common/ScalePressable';
 import { useSaveFlows } from '@/components/presets/useSaveFlows';
-import { useActivePreset, useIsPresetUnsaved } from '@/hooks/presetHooks';
+import { useActivePreset, useHasWriteFailed } from '@/hooks/presetHooks';
 import { useSession } from '@/hooks/storeHooks';
-import { selectCanSave } from '@/store/session/sessionStore';
+import { selectCanSave, selectIsUpdating } from '@/store/session/sessionStore';
 import { joinClasses } from '@/theme/joinClasses';
 import { useLayout } from '@/theme/useLayout';
 
@@ -17,15 +17,15 @@ export function PresetStatus({ onOpenPresets }: { onOpenPresets: () => void }) {
   const { isNarrow } = useLayout();
   const { saveTuning } = useSaveFlows();
   const preset = useActivePreset();
-  const isUnsaved = useIsPresetUnsaved(preset?.id);
+  const hasWriteFailed = useHasWriteFailed(preset?.id);
   const isDirty = useSession((session) => session.dirty);
-  const isUpdating = useSession((session) => session.connection === 'updating');
+  const isUpdating = useSession(selectIsUpdating);
   const canSave = useSession(selectCanSave);
   const name = preset?.name ?? 'No preset';
   return (
     <View className="shrink flex-row items-center gap-2">
       <ScalePressable
-        aria-label={[name, isUnsaved && 'not saved', isDirty && 'edited']
+        aria-label={[name, hasWriteFailed && 'not saved', isDirty && 'edited']
           .filter(Boolean)
           .join(', ')}
         accessibilityHint="Opens Presets"
@@ -46,7 +46,7 @@ export function PresetStatus({ onOpenPresets }: { onOpenPresets: () => void }) {
         >
           {name}
         </AppText>
-        {isUnsaved && <Badge label="Not saved" tone="destructive" />}
+        {hasWriteFailed && <Badge label="Not saved" tone="destructive" />}
         {isDirty && <Badge label="Edited" tone="warning" />}
       </ScalePressable>
       {isDirty && (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SafeArea } from '@/components/common/SafeArea';
 import { useSession } from '@/hooks/storeHooks';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { selectHasAmplifier, selectIsUpdating } from '@/store/session/sessionStore';
 
 import { ComparisonBar } from './ComparisonBar';
 import { ConnectionBanner } from './ConnectionBanner';
@@ -13,8 +14,8 @@ import { useReconnectDialogs } from './useReconnectDialogs';
 import type { ShellNavigation } from '../tabs';
 
 export function Shell({ children, ...navigation }: ShellNavigation & { children: ReactNode }) {
-  const isOffline = useSession((session) => session.amplifier === null);
-  const isUpdating = useSession((session) => session.connection === 'updating');
+  const isOffline = !useSession(selectHasAmplifier);
+  const isUpdating = useSession(selectIsUpdating);
   const comparison = useSession((session) => session.comparison);
   useAndroidBack(isOffline, navigation.onChooseModule);
   useAndroidBack(isUpdating);

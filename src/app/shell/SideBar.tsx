@@ -7,6 +7,7 @@ import { Divider } from '@/components/common/Divider';
 import { SafeArea } from '@/components/common/SafeArea';
 import { useSession } from '@/hooks/storeHooks';
 import { useAvailableUpdates } from '@/hooks/useAvailableUpdates';
+import { selectIsUpdating } from '@/store/session/sessionStore';
 import { joinClasses } from '@/theme/joinClasses';
 import { useLayout } from '@/theme/useLayout';
 
@@ -21,7 +22,7 @@ export function SideBar({ activeTab, onOpenTab, onChooseModule }: ShellNavigatio
   const { hasRail, isShort } = useLayout();
   const insets = useSafeAreaInsets();
   const updateCount = useAvailableUpdates().length;
-  const isUpdating = useSession((session) => session.connection === 'updating');
+  const isUpdating = useSession(selectIsUpdating);
 
   function renderTab(tab: TabDefinition) {
     return (

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
@@ -22,7 +22,8 @@ export function SideBarTab({ tab, isActive, isDisabled, badgeCount, onPress }: S
   const color = isActive ? 'accent' : 'muted';
   return (
     <ScalePressable
-      role="tab"
+      // iOS has no accessibility trait for the tab role.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={badgeCount > 0 ? `${tab.name}, ${badgeCount} available` : tab.name}
       aria-selected={isActive}
       disabled={isDisabled}

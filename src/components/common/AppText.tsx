@@ -22,10 +22,10 @@ const VARIANT_CLASSES = {
   section: 'font-inter-semibold text-[12px] leading-[16px] uppercase tracking-[0.8px]',
   badge: 'font-inter-semibold text-[12px] leading-[16px]',
   tiny: 'font-inter-medium text-[11px] leading-[14px]',
-  numberSmall: 'font-mono text-[12px] leading-[16px]',
-  number: 'font-mono text-[14px] leading-[20px]',
-  numberLarge: 'font-mono text-[21px] leading-[28px]',
-  numberDisplay: 'font-mono text-[38px] leading-[46px]',
+  numberSmall: 'font-fira-code text-[12px] leading-[16px]',
+  number: 'font-fira-code text-[14px] leading-[20px]',
+  numberLarge: 'font-fira-code text-[21px] leading-[28px]',
+  numberDisplay: 'font-fira-code text-[38px] leading-[46px]',
 };
 
 export type TextVariant = keyof typeof VARIANT_CLASSES;

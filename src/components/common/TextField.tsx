@@ -56,7 +56,7 @@ export function TextField({
           onBlur={() => setIsFocused(false)}
           className={joinClasses(
             'min-w-0 flex-1 py-2.5 text-foreground outline-none',
-            isNumeric ? 'font-mono text-[28px]' : 'font-inter text-[15px]',
+            isNumeric ? 'font-fira-code text-[28px]' : 'font-inter text-[15px]',
             props.multiline ? 'h-[84px]' : 'min-h-11',
           )}
           {...props}

@@ -43,5 +43,7 @@ export function getAdjustableProps(control: NumberControlProps): ViewProps {
     'aria-disabled': isDisabled,
     accessibilityActions: ACCESSIBILITY_ACTIONS,
     onAccessibilityAction: handleAction,
+    // VoiceOver's double tap does not send the activate action.
+    onAccessibilityTap: isDisabled ? undefined : onRequestTyping,
   };
 }

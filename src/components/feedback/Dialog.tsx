@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { ScrollView, View } from 'react-native';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useOnAmplifierChange } from '@/hooks/useOnAmplifierChange';
 
+import { DialogOverlay } from './DialogOverlay';
 import { AppText } from '../common/AppText';
 import { Button, type ButtonProps } from '../common/Button';
-import { SafeArea } from '../common/SafeArea';
-
-const FADE_IN = { from: { opacity: 0 }, to: { opacity: 1 } };
 
 interface DialogProps {
   title: string;
@@ -17,7 +15,10 @@ interface DialogProps {
   /** Stays visible above the buttons while `children` scroll. */
   footer?: ReactNode;
   actions?: ButtonProps[];
-  /** Called for a tap outside, Android's Back and the screen reader's escape gesture. */
+  /**
+   * Called for a tap outside, Android's Back and the screen reader's escape gesture, and when
+   * another amplifier is connected, because the dialog's question was about the previous one.
+   */
   onDismiss?: () => void;
   children?: ReactNode;
 }
@@ -25,49 +26,42 @@ interface DialogProps {
 /** Not a native modal, so that toasts stay visible and iOS can present a sheet above it. */
 export function Dialog({ title, message, footer, actions, onDismiss, children }: DialogProps) {
   useAndroidBack(true, onDismiss);
+  useOnAmplifierChange(() => onDismiss?.());
   useAnnouncement(title);
   return (
-    <Animated.View style={{ flex: 1, animationName: FADE_IN, animationDuration: 120 }}>
-      <View className="absolute inset-0 bg-scrim" />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <SafeArea>
-          <View className="flex-1 items-center justify-center p-4">
-            <Pressable aria-hidden className="absolute inset-0" onPress={() => onDismiss?.()} />
-            <View
-              role="dialog"
-              aria-label={title}
-              aria-modal
-              onAccessibilityEscape={() => onDismiss?.()}
-              className="max-h-[720px] w-full max-w-[480px] shrink rounded-dialog border border-track bg-card"
-            >
-              <ScrollView
-                className="grow-0"
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-4 px-6 pt-6"
-              >
-                <View className="gap-1">
-                  <AppText role="heading" variant="title">
-                    {title}
-                  </AppText>
-                  {message && <AppText color="muted">{message}</AppText>}
-                </View>
-                {children}
-              </ScrollView>
-              <View className="gap-5 px-6 pb-6 pt-4">
-                {footer}
-                {actions && (
-                  <View className="flex-row gap-3">
-                    {actions.map((action) => (
-                      <Button key={action.label} className="flex-1" {...action} />
-                    ))}
-                  </View>
-                )}
-              </View>
-            </View>
+    <DialogOverlay onPressOutside={() => onDismiss?.()}>
+      <View
+        role="dialog"
+        aria-label={title}
+        accessibilityViewIsModal
+        onAccessibilityEscape={() => onDismiss?.()}
+        className="max-h-[720px] w-full max-w-[480px] shrink rounded-dialog border border-track bg-card"
+      >
+        <ScrollView
+          className="grow-0"
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-4 px-6 pt-6"
+        >
+          <View className="gap-1">
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {message && <AppText color="muted">{message}</AppText>}
           </View>
-        </SafeArea>
-      </KeyboardAvoidingView>
-    </Animated.View>
+          {children}
+        </ScrollView>
+        <View className="gap-5 px-6 pb-6 pt-4">
+          {footer}
+          {actions && (
+            <View className="flex-row gap-3">
+              {actions.map((action) => (
+                <Button key={action.label} className="flex-1" {...action} />
+              ))}
+            </View>
+          )}
+        </View>
+      </View>
+    </DialogOverlay>
   );
 }

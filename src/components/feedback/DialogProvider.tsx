@@ -1,5 +1,5 @@
 import { type Dispatch, type ReactNode, type SetStateAction, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { DialogContext, type Dialogs } from '@/hooks/useDialogs';
 
@@ -12,6 +12,8 @@ function createDialogs(setEntries: Dispatch<SetStateAction<DialogEntry[]>>): Dia
   let lastId = 0;
 
   function openDialog(dialog: ReactNode) {
+    // KeyboardAvoidingView does not avoid a keyboard that is already open when it mounts.
+    Keyboard.dismiss();
     lastId += 1;
     const entry = { id: lastId, dialog };
     setEntries((entries) => [...entries, entry]);

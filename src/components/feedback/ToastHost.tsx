@@ -1,12 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
 import { useSession } from '@/hooks/storeHooks';
+import { announceText } from '@/hooks/useAnnouncement';
 import type { ToastKind } from '@/store/stores';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -22,7 +23,7 @@ export function showToast(kind: ToastKind, message: string) {
   // With the message as its id, a repeated toast replaces itself.
   toast[kind](message, { id: message, duration: DURATIONS_MS[kind] });
   // The toast's live region works only on Android.
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  if (Platform.OS === 'ios') announceText(message);
 }
 
 export function ToastHost() {
@@ -34,6 +35,8 @@ export function ToastHost() {
     <Toaster
       theme={isDark ? 'dark' : 'light'}
       animation={{ enter: FadeInDown.duration(200), exit: FadeOut.duration(150) }}
+      // The overlay would confine VoiceOver to the toast.
+      fullWindowOverlay={false}
       position="bottom-center"
       offset={insets.bottom + BOTTOM_OFFSET + (isComparing ? COMPARISON_BAR_HEIGHT : 0)}
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -25,7 +25,7 @@ export function PresetSheet({ preset, onClose }: PresetSheetProps) {
   const sheetRef = useRef<TrueSheet>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const nameInputRef = useRef<TextInput>(null);
-  const resultRef = useRef<PresetDetails | null>(null);
+  const isClosingRef = useRef(false);
   const initialDetails = { name: preset?.name ?? '', notes: preset?.notes ?? '' };
   const [details, setDetails] = useState(initialDetails);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -39,9 +39,14 @@ export function PresetSheet({ preset, onClose }: PresetSheetProps) {
     details.name === initialDetails.name && details.notes === initialDetails.notes;
 
   async function closeSheet(result: PresetDetails | null) {
-    resultRef.current = result;
+    isClosingRef.current = true;
     await sheetRef.current?.dismiss();
     onClose(result);
+  }
+
+  /** A swipe or Android's Back dismisses the sheet without `closeSheet`. */
+  function handleDismiss() {
+    if (!isClosingRef.current) onClose(null);
   }
 
   function submitDetails() {
@@ -62,7 +67,7 @@ export function PresetSheet({ preset, onClose }: PresetSheetProps) {
       dismissible={isUnchanged}
       onDidPresent={() => nameInputRef.current?.focus()}
       onDismissAttempt={() => setHasTriedToDismiss(true)}
-      onDidDismiss={() => onClose(resultRef.current)}
+      onDidDismiss={handleDismiss}
     >
       <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <ThemeScope className="gap-4 p-6 pt-7">

@@ -2,14 +2,16 @@ import type { PresetDetails, PresetProgram } from '@/domain/presets/preset';
 import { useActions, useStores } from '@/hooks/appContext';
 import { useDialogs } from '@/hooks/useDialogs';
 import { selectPreset } from '@/store/presets/presetStore';
+import { selectHasUnsavedTuning } from '@/store/session/sessionStore';
+import { selectHasPendingValues } from '@/store/settings/settingsStore';
 
 import { PresetSheet } from './PresetSheet';
 import { usePrompts } from '../feedback/usePrompts';
 
 /** The dialog sequences that save the current tuning. Each resolves with whether it completed. */
 export function useSaveFlows() {
-  const { edits, presets, save } = useActions();
-  const { presetStore, sessionStore } = useStores();
+  const { presets, save } = useActions();
+  const { presetStore, sessionStore, settingsStore } = useStores();
   const { showDialog } = useDialogs();
   const { requestChoice } = usePrompts();
 
@@ -49,15 +51,15 @@ export function useSaveFlows() {
    * `incomingPreset`, which is about to be applied, is never overwritten.
    */
   async function offerToSave(incomingPreset?: PresetProgram): Promise<boolean> {
-    await edits.finishEdits();
-    if (!sessionStore.getState().dirty) return true;
+    const hasPendingValues = selectHasPendingValues(settingsStore.getState());
+    if (!hasPendingValues && !selectHasUnsavedTuning(sessionStore.getState())) return true;
     const activePreset = findOverwritablePreset();
     const preset = activePreset?.id === incomingPreset?.id ? undefined : activePreset;
     const choice = await requestChoice({
-      title: 'Save your changes first?',
+      title: 'Save your tuning first?',
       message: preset
         ? `Saving overwrites “${preset.name}” with your changes.`
-        : 'Saving keeps them as a new preset.',
+        : 'Saving keeps it as a new preset.',
       choices: [
         { value: 'discard', label: 'Don’t save' },
         { value: 'save', label: 'Save', variant: 'primary' },

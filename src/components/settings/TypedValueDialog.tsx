@@ -1,6 +1,5 @@
 import Diff from 'lucide-react-native/icons/diff';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { NumberKey } from '@/domain/settings/ampSettings';
 import { getNumberDefinition } from '@/domain/settings/definitions';
@@ -40,7 +39,6 @@ export function TypedValueDialog({ settingKey: key, onClose }: TypedValueDialogP
 
   async function confirmValue(value: number) {
     if (!requiresTypedConfirmation({ key, value, previousValue: currentValue })) return true;
-    Keyboard.dismiss();
     return requestConfirmation({
       title: `Turn the volume up to ${value}?`,
       message: `It is at ${currentValue} now, so this will be much louder.`,

@@ -1,8 +1,8 @@
 import type { AmpSettings, SettingChange, SettingKey } from './ampSettings';
 import { diffSettings } from './operations';
 
-const MAX_UNCONFIRMED_PRESET_RISE = 10;
-const MAX_UNCONFIRMED_TYPED_RISE = 20;
+const PRESET_RISE_WARNING_THRESHOLD = 10;
+const TYPED_RISE_WARNING_THRESHOLD = 20;
 
 /** Returns the signed size of a numeric change. */
 export function getChangeDelta({ value, previousValue }: SettingChange): number {
@@ -22,11 +22,11 @@ export function loosensProtection(change: SettingChange): boolean {
 export function findLoudChanges(current: AmpSettings, target: AmpSettings): SettingChange[] {
   return diffSettings(current, target).filter((change) =>
     change.key === 'masterVolume'
-      ? getChangeDelta(change) > MAX_UNCONFIRMED_PRESET_RISE
+      ? getChangeDelta(change) > PRESET_RISE_WARNING_THRESHOLD
       : loosensProtection(change),
   );
 }
 
 export function requiresTypedConfirmation(change: SettingChange): boolean {
-  return change.key === 'masterVolume' && getChangeDelta(change) > MAX_UNCONFIRMED_TYPED_RISE;
+  return change.key === 'masterVolume' && getChangeDelta(change) > TYPED_RISE_WARNING_THRESHOLD;
 }

@@ -39,3 +39,17 @@ export function diffSettings(current: AmpSettings, target: AmpSettings): Setting
 export function hasDifferences(current: AmpSettings, target: AmpSettings): boolean {
   return diffSettings(current, target).length > 0;
 }
+
+export function invertChanges(changes: SettingChange[]): SettingChange[] {
+  return changes.map((change) => ({
+    key: change.key,
+    value: change.previousValue,
+    previousValue: change.value,
+  }));
+}
+
+/** Returns the net effect of `earlier` followed by `later`. */
+export function combineChanges(earlier: SettingChange[], later: SettingChange[]): SettingChange[] {
+  const initialSettings = createSettings(invertChanges([...later, ...earlier]));
+  return diffSettings(initialSettings, createSettings([...earlier, ...later]));
+}

@@ -1,7 +1,11 @@
-import type { AmpSettings, NumberKey } from './ampSettings';
+import type { AmpSettings, NumberKey, SettingKey } from './ampSettings';
 import { getNumberDefinition, type NumberRange } from './definitions';
 
 const SUBSONIC_MARGIN_HZ = 10;
+
+export function isFilterKey(key: SettingKey): boolean {
+  return key === 'sub.subsonicHz' || key === 'sub.crossoverHz';
+}
 
 export function satisfiesSubsonicRule(settings: AmpSettings): boolean {
   const { 'sub.subsonicHz': subsonicHz, 'sub.crossoverHz': crossoverHz } = settings;
@@ -28,7 +32,7 @@ export function findRuleViolation(
   value: number,
   settings: AmpSettings,
 ): string | null {
-  if (key !== 'sub.subsonicHz' && key !== 'sub.crossoverHz') return null;
+  if (!isFilterKey(key)) return null;
   if (satisfiesSubsonicRule({ ...settings, [key]: value })) return null;
   const rule =
     key === 'sub.subsonicHz'

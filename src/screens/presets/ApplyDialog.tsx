@@ -103,7 +103,7 @@ export function ApplyDialog({ preset, onClose }: { preset: PresetProgram; onClos
         },
       ]}
     >
-      {!hasFailed && <MismatchWarning preset={preset} />}
+      <MismatchWarning preset={preset} />
       <ChangeList changes={changes} />
     </Dialog>
   );

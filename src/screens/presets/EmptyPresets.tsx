@@ -7,14 +7,14 @@ import { StatusCard } from '@/components/feedback/StatusCard';
 import { useSaveFlows } from '@/components/presets/useSaveFlows';
 import { useActions } from '@/hooks/appContext';
 import { usePresets, useSession } from '@/hooks/storeHooks';
-import { selectCanSave } from '@/store/session/sessionStore';
+import { selectCanSave, selectHasAmplifier } from '@/store/session/sessionStore';
 
 export function EmptyPresets() {
   const { loadPresets } = useActions().presets;
   const { saveAsNew } = useSaveFlows();
   const loadStatus = usePresets((state) => state.loadStatus);
   const canSave = useSession(selectCanSave);
-  const hasAmplifier = useSession((session) => session.amplifier !== null);
+  const hasAmplifier = useSession(selectHasAmplifier);
 
   if (loadStatus === 'loading') {
     return (

@@ -9,7 +9,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { formatDayAndTime } from '@/domain/dates';
 import type { PresetProgram } from '@/domain/presets/preset';
 import { useActions } from '@/hooks/appContext';
-import { useIsPresetUnsaved } from '@/hooks/presetHooks';
+import { useHasWriteFailed } from '@/hooks/presetHooks';
 import { useSession } from '@/hooks/storeHooks';
 import { useDialogs } from '@/hooks/useDialogs';
 import { selectCanStartOperation } from '@/store/session/sessionStore';
@@ -30,7 +30,7 @@ export function PresetDetail({ preset, onSelect }: PresetDetailProps) {
   const { applyPreset, comparePreset } = useApplyFlows(preset);
   const amplifier = useSession((session) => session.amplifier);
   const canApply = useSession(selectCanStartOperation);
-  const isUnsaved = useIsPresetUnsaved(preset.id);
+  const hasWriteFailed = useHasWriteFailed(preset.id);
 
   function openMenu() {
     return showDialog((onClose) => (
@@ -55,7 +55,7 @@ export function PresetDetail({ preset, onSelect }: PresetDetailProps) {
           </View>
           <Button label="More actions" icon={Ellipsis} isIconOnly onPress={openMenu} />
         </View>
-        {isUnsaved && (
+        {hasWriteFailed && (
           <Notice
             tone="destructive"
             title="Not saved."

@@ -6,7 +6,7 @@ import { ScalePressable } from '@/components/common/ScalePressable';
 import { CurveThumbnail } from '@/components/graphs/CurveThumbnail';
 import { formatDay } from '@/domain/dates';
 import type { PresetProgram } from '@/domain/presets/preset';
-import { useIsPresetUnsaved } from '@/hooks/presetHooks';
+import { useHasWriteFailed } from '@/hooks/presetHooks';
 import { useSession } from '@/hooks/storeHooks';
 import { joinClasses } from '@/theme/joinClasses';
 
@@ -18,9 +18,9 @@ interface PresetRowProps {
 
 export function PresetRow({ preset, isSelected, onSelect }: PresetRowProps) {
   const isActive = useSession((session) => session.activePresetId === preset.id);
-  const isUnsaved = useIsPresetUnsaved(preset.id);
+  const hasWriteFailed = useHasWriteFailed(preset.id);
   const subtitle = `${preset.ampModel} · ${formatDay(preset.updatedAt)}`;
-  const statusLabel = isUnsaved ? 'Not saved' : isActive && 'Active';
+  const statusLabel = hasWriteFailed ? 'Not saved' : isActive && 'Active';
   return (
     <ScalePressable
       aria-label={[preset.name, subtitle, statusLabel, preset.notes].filter(Boolean).join(', ')}
@@ -37,7 +37,9 @@ export function PresetRow({ preset, isSelected, onSelect }: PresetRowProps) {
           <AppText variant="strong" numberOfLines={2} className="shrink">
             {preset.name}
           </AppText>
-          {statusLabel && <Badge label={statusLabel} tone={isUnsaved ? 'destructive' : 'accent'} />}
+          {statusLabel && (
+            <Badge label={statusLabel} tone={hasWriteFailed ? 'destructive' : 'accent'} />
+          )}
         </View>
         <AppText variant="caption" color="muted" numberOfLines={1}>
           {subtitle}

@@ -5,6 +5,7 @@ import { Dialog } from '@/components/feedback/Dialog';
 import { Notice } from '@/components/feedback/Notice';
 import { useSaveFlows } from '@/components/presets/useSaveFlows';
 import { useActions } from '@/hooks/appContext';
+import { useActivePreset, useHasWriteFailed } from '@/hooks/presetHooks';
 import { useSession } from '@/hooks/storeHooks';
 import { selectCanStartOperation } from '@/store/session/sessionStore';
 
@@ -13,8 +14,11 @@ export function ResetAmplifierDialog({ onClose }: { onClose: () => void }) {
   const { saveTuning } = useSaveFlows();
   const ampModel = useSession((session) => session.amplifier?.ampModel);
   const canReset = useSession(selectCanStartOperation);
+  const activePreset = useActivePreset();
+  const hasWriteFailed = useHasWriteFailed(activePreset?.id);
+  const isDirty = useSession((session) => session.dirty);
   // Tuning that was already on the amplifier is unsaved too, although it has no edits.
-  const isUnsaved = useSession((session) => session.dirty || session.activePresetId === null);
+  const hasUnsavedTuning = isDirty || hasWriteFailed || !activePreset;
 
   function confirmReset() {
     onClose();
@@ -40,7 +44,7 @@ export function ResetAmplifierDialog({ onClose }: { onClose: () => void }) {
         title="It may get louder."
         message="The volume and the max output limiter return to their factory values too."
       />
-      {isUnsaved && (
+      {hasUnsavedTuning && (
         <Notice
           icon={Bookmark}
           tone="accent"

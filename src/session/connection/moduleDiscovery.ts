@@ -23,11 +23,11 @@ export function discoverModules(
   let publishedJson = '';
 
   function recordAdvertisement({ id, name, rssi }: Advertisement) {
-    const known = entries.get(id)?.module;
+    const knownModule = entries.get(id)?.module;
     const module = {
       id,
-      name: name ?? known?.name ?? DEFAULT_MODULE_NAME,
-      rssi: rssi ?? known?.rssi ?? null,
+      name: name ?? knownModule?.name ?? DEFAULT_MODULE_NAME,
+      rssi: rssi ?? knownModule?.rssi ?? null,
     };
     lastSeenAtMs = Date.now();
     entries.set(id, { module, seenAtMs: lastSeenAtMs });

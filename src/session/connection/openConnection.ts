@@ -15,7 +15,8 @@ export type ConnectResult =
 
 interface OpenOptions {
   moduleId: string;
-  /** Whoever aborts `signal` also disconnects the link, and ignores the result. */
+  /** The last snapshot before a reconnect. */
+  previous?: AmplifierSnapshot;
   signal: AbortSignal;
   onLinkEstablished?: () => void;
 }
@@ -33,19 +34,22 @@ function classifyFailure(error: unknown): ConnectFailure {
   return hasErrorCode(error, 'invalidReply', 'rejected') ? 'invalidReply' : 'connectFailed';
 }
 
-/** Connects to a module and reads its amplifier. After a failure the link is disconnected. */
+/** Connects to a module and reads its amplifier. A failure or an abort disconnects the link. */
 export async function openConnection(
   link: ModuleLink,
-  { moduleId, signal, onLinkEstablished }: OpenOptions,
+  { moduleId, previous, signal, onLinkEstablished }: OpenOptions,
 ): Promise<ConnectResult> {
+  signal.addEventListener('abort', link.disconnectModule);
   try {
     await link.connectModule(moduleId);
     onLinkEstablished?.();
-    return { isConnected: true, snapshot: await readAmplifier(link) };
+    return { isConnected: true, snapshot: await readAmplifier(link, previous) };
   } catch (error) {
     // After an abort, the link may already belong to a newer attempt.
     if (!signal.aborted) link.disconnectModule();
     return { isConnected: false, failure: classifyFailure(error) };
+  } finally {
+    signal.removeEventListener('abort', link.disconnectModule);
   }
 }
 

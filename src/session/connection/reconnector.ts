@@ -18,6 +18,7 @@ export interface Reconnector {
 
 interface ReconnectorOptions {
   moduleId: string;
+  previous: AmplifierSnapshot;
   onState: (state: ReconnectState) => void;
   onReconnected: (snapshot: AmplifierSnapshot) => void;
 }
@@ -26,24 +27,20 @@ interface ReconnectorOptions {
 export function startReconnector(
   link: ModuleLink,
   { bluetooth, device }: Services,
-  { moduleId, onState, onReconnected }: ReconnectorOptions,
+  { moduleId, previous, onState, onReconnected }: ReconnectorOptions,
 ): Reconnector {
   let controller = new AbortController();
   let isBluetoothOff = false;
 
-  function cancelAttempts() {
-    controller.abort();
-    link.disconnectModule();
-  }
-
   async function runAttempts(initialDelayMs: number) {
-    cancelAttempts();
+    controller.abort();
     if (isBluetoothOff) return onState({ status: 'bluetoothOff' });
 
     controller = new AbortController();
     const { signal } = controller;
     const snapshot = await reopenConnection(link, {
       moduleId,
+      previous,
       signal,
       initialDelayMs,
       intervalMs: RECONNECT_INTERVAL_MS,
@@ -80,7 +77,7 @@ export function startReconnector(
     retryNow,
     stopReconnecting() {
       removeListeners();
-      cancelAttempts();
+      controller.abort();
     },
   };
 }

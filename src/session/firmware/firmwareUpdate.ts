@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+
 import { type FirmwareImage, isImageInstalled } from '@/domain/firmware';
 import { endTransfer } from '@/link/firmwareCommands';
 import { hasErrorCode } from '@/link/linkError';
@@ -14,6 +16,7 @@ import {
 import { reopenConnection } from '../connection/openConnection';
 import { waitForDelay } from '../timing/waitForDelay';
 
+const LOAD_TIMEOUT_MS = 10_000;
 const RESTART_TIMEOUT_MS = 15_000;
 const RECONNECT_INTERVAL_MS = 2000;
 
@@ -48,14 +51,15 @@ class UpdateError extends Error {
 }
 
 async function loadVerifiedBytes({ firmware, crypto }: Services, image: FirmwareImage) {
-  const bytes = await firmware.loadImage(image).catch(() => null);
+  const bytesPromise = pTimeout(firmware.loadImage(image), { milliseconds: LOAD_TIMEOUT_MS });
+  const bytes = await bytesPromise.catch(() => null);
   if (bytes?.length === image.sizeBytes && (await crypto.computeSha256(bytes)) === image.checksum) {
     return bytes;
   }
   throw new UpdateError('damagedImage');
 }
 
-async function reconnectModule(link: ModuleLink, { moduleId, ampSerial, signal }: UpdateOptions) {
+async function reconnectModule(link: ModuleLink, { moduleId, signal }: UpdateOptions) {
   const snapshot = await reopenConnection(link, {
     moduleId,
     signal,
@@ -63,7 +67,6 @@ async function reconnectModule(link: ModuleLink, { moduleId, ampSerial, signal }
     intervalMs: RECONNECT_INTERVAL_MS,
   });
   if (!snapshot) throw new UpdateError('moduleUnreachable');
-  if (snapshot.amplifier.ampSerial !== ampSerial) throw new UpdateError('amplifierChanged');
   return snapshot.amplifier;
 }
 
@@ -111,7 +114,8 @@ export async function updateFirmware(
       signal,
       async restoreLink() {
         tracker.recordLinkLoss();
-        await reconnectModule(link, options);
+        const { ampSerial } = await reconnectModule(link, options);
+        if (ampSerial !== options.ampSerial) throw new UpdateError('amplifierChanged');
       },
       onBegin: tracker.recordTransferStart,
       onProgress: tracker.recordAcknowledgedBytes,

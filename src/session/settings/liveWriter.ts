@@ -56,9 +56,11 @@ export function createLiveWriter(link: ModuleLink, listeners: WriteListeners): L
       try {
         await writeSetting(link, entry, controller.signal);
       } catch (error) {
+        // Only a newer write of the same key aborts this one, and its result replaces the failure.
         const successor = controller.signal.aborted ? sequence.latestWrite : undefined;
         return successor ? successor.result : classifyFailure(error);
       }
+      // A reply that arrives after the sequence has settled is for an outdated value.
       if (sequences.get(entry.key) === sequence) listeners.onConfirmed(entry);
       return 'confirmed';
     }

@@ -176,3 +176,21 @@ test.each([
 
   expect(app.listCommands('fw_begin')).toHaveLength(expectedCount);
 });
+
+test('a module that is moved during its restart still reports the new version', async () => {
+  const result = app.actions.firmware.startUpdate('module');
+  await advanceUntil(() => app.getUpdate()?.progress.step === 'reconnect');
+
+  app.fakeModule.moveToAmplifier(FACTORY_SA_250);
+  await advanceUntilSettled(result);
+
+  expect(app.getUpdate().status).toBe('succeeded');
+});
+
+test('an image that never loads fails the update', async () => {
+  app.services.firmware.loadImage = () => new Promise(() => {});
+
+  await runUpdate();
+
+  expect(app.getUpdate().failure).toBe('damagedImage');
+});

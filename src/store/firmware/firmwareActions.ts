@@ -3,7 +3,6 @@ import {
   type FirmwareImage,
   type FirmwareTarget,
   isBatterySufficient,
-  isImageInstalled,
 } from '@/domain/firmware';
 import { readAmplifier } from '@/link/amplifierCommands';
 import { updateFirmware } from '@/session/firmware/firmwareUpdate';
@@ -33,17 +32,6 @@ export function createFirmwareActions(
   const { link, services, firmwareStore, sessionStore } = context;
   const progressThrottle = createThrottle(PROGRESS_INTERVAL_MS);
   let updateController = new AbortController();
-
-  // A result describes one amplifier, and a later connection can show that a failed update worked.
-  sessionStore.subscribe(({ amplifier }, previous) => {
-    const { update } = firmwareStore.getState();
-    if (!update || update.status === 'running' || amplifier === previous.amplifier) return;
-    if (!amplifier || amplifier.ampSerial !== previous.amplifier?.ampSerial) {
-      firmwareStore.setState({ update: null });
-    } else if (isImageInstalled(update.image, amplifier)) {
-      firmwareStore.setState({ update: { status: 'succeeded', image: update.image } });
-    }
-  });
 
   function getRunningUpdate(): RunningUpdate | null {
     const { update } = firmwareStore.getState();
@@ -115,8 +103,6 @@ export function createFirmwareActions(
     if (getRunningUpdate()?.progress.step !== 'transfer') return;
     changeRunningUpdate({ isCancelling: true });
     updateController.abort();
-    // Ends a reconnect attempt, which would otherwise run until its timeout.
-    if (!link.isConnected()) link.disconnectModule();
   }
 
   return { refreshBattery, startUpdate, cancelUpdate };

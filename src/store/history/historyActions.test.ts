@@ -36,6 +36,53 @@ test('undo leaves a change by the remote as it is', async () => {
   expect(app.getAmplifierSettings()).toMatchObject({ leftLevel: 82, masterVolume: 10 });
 });
 
+test('undo does not raise a volume that the remote has lowered since', async () => {
+  await app.commitSetting('masterVolume', 33);
+  app.changeByRemote({ masterVolume: 5 });
+  await advanceTime(1500);
+
+  await undoStep();
+
+  expect(app.getAmplifierSettings().masterVolume).toBe(5);
+});
+
+test('the old User curve can be restored after a switch whose replies were lost', async () => {
+  await app.commitSetting('eqMode', 'factory2');
+  app.setConditions({ dropsWriteReplies: true });
+  await app.commitSetting('userEq.4', 3);
+  app.setConditions({ dropsWriteReplies: false });
+  await advanceTime(1500);
+
+  await undoStep();
+
+  expect(app.getAmplifierSettings()).toEqual({ ...TUNED_SETTINGS, eqMode: 'factory2' });
+});
+
+test('an interrupted Apply and its retry are one step', async () => {
+  app.injectFault('disconnectAfterCommand', { key: 'masterVolume' }, 1);
+  app.actions.apply.applyPreset(app.findPreset('Den'));
+  await advanceTime(7000);
+  app.actions.conflict.keepAmplifierSettings();
+  await advanceUntilSettled(app.actions.apply.applyPreset(app.findPreset('Den')));
+
+  await undoStep();
+
+  expect(app.getAmplifierSettings()).toEqual(TUNED_SETTINGS);
+});
+
+test('redo does not raise the volume to a value that an interrupted Apply never reached', async () => {
+  await app.commitSetting('masterVolume', 5);
+  app.injectFault('disconnectAfterCommand', { key: 'eqMode' }, 1);
+  app.actions.apply.applyPreset(app.findPreset('Den'));
+  await advanceTime(7000);
+  app.actions.conflict.keepAmplifierSettings();
+  await undoStep();
+
+  await advanceUntilSettled(app.actions.history.redoStep());
+
+  expect(app.getAmplifierSettings()).toMatchObject({ eqMode: 'flat', masterVolume: 5 });
+});
+
 test('one step restores the factory mode and the old User curve', async () => {
   await app.commitSetting('eqMode', 'factory2');
   await app.commitSetting('userEq.4', 3);
@@ -91,7 +138,7 @@ test('a step that would break the subsonic rule is skipped', async () => {
   await undoStep();
 
   expect(app.toastMessages).toEqual([
-    'That step was skipped: subsonic and crossover would be too close.',
+    'Subsonic stays as it is, because the amplifier has changed since.',
   ]);
 });
 

@@ -6,8 +6,10 @@ const MAX_STEP_COUNT = 100;
 
 export interface HistoryStep {
   changes: SettingChange[];
-  /** Set if the step activated a preset. */
-  presetChange?: { previousId: string | null; id: string | null };
+  /** If the step activated a preset, the active preset before it. */
+  previousPresetId?: string | null;
+  /** Set if the step is the part of a preset that a failed Apply wrote. */
+  partialPresetId?: string;
 }
 
 /** In both stacks, the last step is the next to be reverted. */

@@ -23,8 +23,8 @@ export function getPresetTarget(
 /** Makes a preset active after `changes` have applied it, and records them as one undo step. */
 export function activatePreset(stores: Stores, presetId: string, changes: SettingChange[]) {
   const { historyStore, presetStore, sessionStore, settingsStore } = stores;
-  const previousId = sessionStore.getState().activePresetId;
-  recordStep(historyStore, { changes, presetChange: { previousId, id: presetId } });
+  const previousPresetId = sessionStore.getState().activePresetId;
+  recordStep(historyStore, { changes, previousPresetId });
 
   // The preset can have been deleted during a comparison.
   const preset = selectPreset(presetStore.getState(), presetId);

@@ -1,5 +1,6 @@
 import type { PresetProgram } from '@/domain/presets/preset';
-import { omitSettings } from '@/domain/settings/operations';
+import type { SettingChange } from '@/domain/settings/ampSettings';
+import { combineChanges, omitSettings } from '@/domain/settings/operations';
 
 import { activatePreset, getPresetTarget } from './activatePreset';
 import { recordStep } from '../history/historyStore';
@@ -18,6 +19,15 @@ export function createApplyActions(
 ) {
   const { historyStore, sessionStore, showToast } = context;
 
+  /** Removes and returns the changes of a failed attempt, so that it and its retry are one step. */
+  function takePartialChanges(presetId: string): SettingChange[] {
+    const { undoSteps } = historyStore.getState();
+    const lastStep = undoSteps.at(-1);
+    if (lastStep?.partialPresetId !== presetId) return [];
+    historyStore.setState({ undoSteps: undoSteps.slice(0, -1) });
+    return lastStep.changes;
+  }
+
   async function writePreset(
     preset: PresetProgram,
     { shouldKeepVolume, onProgress }: ApplyOptions,
@@ -31,11 +41,12 @@ export function createApplyActions(
       shouldVerify: true,
       onProgress,
     });
+    const changes = combineChanges(takePartialChanges(preset.id), appliedChanges);
     if (isComplete) {
-      activatePreset(context, preset.id, appliedChanges);
+      activatePreset(context, preset.id, changes);
       showToast('success', `Applied “${preset.name}”.`);
-    } else if (appliedChanges.length > 0) {
-      recordStep(historyStore, { changes: appliedChanges });
+    } else if (changes.length > 0) {
+      recordStep(historyStore, { changes, partialPresetId: preset.id });
       sessionStore.setState({ dirty: true });
     }
     return isComplete;

@@ -1,3 +1,4 @@
+import { SA_100 } from '@dev/module/amplifierProfiles';
 import { startConnectedModel } from '@test/helpers/model';
 import { TUNED_SETTINGS } from '@test/helpers/properties';
 import { advanceTime, advanceUntilSettled } from '@test/helpers/time';
@@ -73,4 +74,27 @@ test('the comparison continues if side A could not be restored', async () => {
   await endComparison('a');
 
   expect(app.getSession().comparison).not.toBeNull();
+});
+
+test('unedited settings on side A are offered for saving when the module is moved', async () => {
+  app = await startConnectedModel({ presets: [{ name: 'Den', changes: { eqMode: 'flat' } }] });
+  await advanceUntilSettled(app.actions.comparison.startComparison(app.findPreset('Den')));
+
+  app.fakeModule.moveToAmplifier(SA_100);
+  await advanceTime(6000);
+
+  expect(app.getSession().amplifierChange).toMatchObject({
+    hasUnsavedTuning: true,
+    previousTuning: { settings: TUNED_SETTINGS },
+  });
+});
+
+test('leaving a lost session says that the amplifier was left on side B', () => {
+  app.fakeModule.dropLink();
+
+  app.actions.connection.leaveSession();
+
+  expect(app.toastMessages).toEqual([
+    'The comparison was cut short. That amplifier was left on “Den”.',
+  ]);
 });

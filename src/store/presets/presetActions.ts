@@ -26,9 +26,9 @@ export function createPresetActions({
   /** Serializes storage access, so that operations complete in the order requested. */
   const storageQueue = new PQueue({ concurrency: 1 });
 
-  function setUnsaved(presetId: string, isUnsaved: boolean) {
-    const otherIds = presetStore.getState().unsavedIds.filter((id) => id !== presetId);
-    presetStore.setState({ unsavedIds: isUnsaved ? [...otherIds, presetId] : otherIds });
+  function setWriteFailed(presetId: string, hasWriteFailed: boolean) {
+    const otherIds = presetStore.getState().failedWriteIds.filter((id) => id !== presetId);
+    presetStore.setState({ failedWriteIds: hasWriteFailed ? [...otherIds, presetId] : otherIds });
   }
 
   function listOtherPresets(presetId: string) {
@@ -57,10 +57,10 @@ export function createPresetActions({
     presetStore.setState({ presets: sortByNewestUpdate([preset, ...listOtherPresets(preset.id)]) });
     try {
       await storageQueue.add(() => writePreset(storage, preset));
-      setUnsaved(preset.id, false);
+      setWriteFailed(preset.id, false);
       return true;
     } catch {
-      setUnsaved(preset.id, true);
+      setWriteFailed(preset.id, true);
       showToast(
         'error',
         `“${preset.name}” isn’t saved. Free up space on the tablet, then retry in Presets.`,
@@ -82,7 +82,9 @@ export function createPresetActions({
     if (!checkCapacity()) return null;
     const now = new Date().toISOString();
     const id = services.crypto.createUuid();
-    return { ...tuning, ...trimDetails(details), id, createdAt: now, updatedAt: now };
+    const { ampModel, settings, eqCurve, inputs } = tuning;
+    const { name, notes } = trimDetails(details);
+    return { id, name, notes, ampModel, settings, eqCurve, inputs, createdAt: now, updatedAt: now };
   }
 
   async function updatePreset(presetId: string, changes: PresetDetails | Tuning) {
@@ -110,7 +112,7 @@ export function createPresetActions({
       return;
     }
     presetStore.setState({ presets: listOtherPresets(id) });
-    setUnsaved(id, false);
+    setWriteFailed(id, false);
     if (sessionStore.getState().activePresetId === id)
       sessionStore.setState({ activePresetId: null });
   }

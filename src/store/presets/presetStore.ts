@@ -7,7 +7,7 @@ export interface PresetState {
   /** Ordered by newest update. */
   presets: PresetProgram[];
   /** The presets whose latest version exists only in memory, because its write failed. */
-  unsavedIds: string[];
+  failedWriteIds: string[];
   /** Stored records that could not be parsed. They are left in storage. */
   corruptCount: number;
   /** Stored records with a newer schema version. They are left in storage. */
@@ -18,7 +18,7 @@ export function createPresetStore() {
   return createStore<PresetState>(() => ({
     loadStatus: 'loading',
     presets: [],
-    unsavedIds: [],
+    failedWriteIds: [],
     corruptCount: 0,
     newerCount: 0,
   }));

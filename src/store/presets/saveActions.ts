@@ -20,7 +20,7 @@ export function createSaveActions(
   function markTuningSaved({ id }: PresetProgram) {
     const { amplifierChange, conflict } = sessionStore.getState();
     if (amplifierChange) {
-      sessionStore.setState({ amplifierChange: { ...amplifierChange, wasDirty: false } });
+      sessionStore.setState({ amplifierChange: { ...amplifierChange, hasUnsavedTuning: false } });
       return;
     }
     sessionStore.setState({

@@ -116,3 +116,31 @@ test('a cancelled attempt does not disturb the attempt after it', async () => {
     amplifier: { ampModel: 'SA-100' },
   });
 });
+
+test('a reconnect does not accept settings that lack a known key', async () => {
+  app.fakeModule.dropLink();
+
+  app.changeByRemote({ masterVolume: undefined });
+  await advanceTime(6000);
+
+  expect(app.getSession().connection).toBe('lost');
+});
+
+test('a preset that was deleted between two sessions does not become active again', async () => {
+  await advanceUntilSettled(app.actions.apply.applyPreset(app.findPreset('Den')));
+  app.actions.connection.leaveSession();
+  await app.actions.presets.deletePreset(app.findPreset('Den'));
+
+  await app.connectModule();
+
+  expect(app.getSession().activePresetId).toBeNull();
+});
+
+test('the session cannot be left once an update has started', async () => {
+  app.actions.firmware.startUpdate('module');
+  await advanceTime(0);
+
+  app.actions.connection.leaveSession();
+
+  expect(app.getSession().connection).toBe('updating');
+});

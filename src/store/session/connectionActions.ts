@@ -2,6 +2,7 @@ import type { ModuleDevice } from '@/domain/moduleDevice';
 import { openConnection } from '@/session/connection/openConnection';
 import { type Reconnector, startReconnector } from '@/session/connection/reconnector';
 
+import { selectCanChangeModule } from './sessionStore';
 import { type EndedSession, endSession, resumeSession, startSession } from './sessionTransitions';
 import type { PreferenceActions } from '../preferences/preferenceActions';
 import type { EditActions } from '../settings/editActions';
@@ -14,7 +15,7 @@ export function createConnectionActions(
   edits: EditActions,
   preferences: PreferenceActions,
 ) {
-  const { link, services, sessionStore } = context;
+  const { link, services, sessionStore, settingsStore } = context;
   let connectController = new AbortController();
   let reconnector: Reconnector | null = null;
   let previousSession: EndedSession | null = null;
@@ -27,6 +28,11 @@ export function createConnectionActions(
     link.disconnectModule();
     void edits.finishEdits();
     previousSession = endSession(context) ?? previousSession;
+  }
+
+  /** The user's request to disconnect. An update can have started since the button was pressed. */
+  function leaveSession() {
+    if (selectCanChangeModule(sessionStore.getState())) disconnectModule();
   }
 
   async function connectModule(module: ModuleDevice) {
@@ -51,13 +57,14 @@ export function createConnectionActions(
   }
 
   function handleLinkLoss() {
-    const { module } = sessionStore.getState();
-    if (!module || reconnector) return;
+    const { module, amplifier } = sessionStore.getState();
+    if (!module || !amplifier || reconnector) return;
     // Disconnecting first makes every unsent write fail instead of reaching the amplifier.
     link.disconnectModule();
     void edits.finishEdits();
     reconnector = startReconnector(link, services, {
       moduleId: module.id,
+      previous: { amplifier, settings: settingsStore.getState().confirmedSettings },
       onState: (reconnect) => sessionStore.setState({ connection: 'lost', reconnect }),
       onReconnected(snapshot) {
         reconnector = null;
@@ -77,6 +84,7 @@ export function createConnectionActions(
   return {
     connectModule,
     disconnectModule,
+    leaveSession,
     handleLinkLoss,
     retryReconnect,
     dismissAmplifierChange,

@@ -61,3 +61,13 @@ test('an offline amplifier makes the connection lost at the first reply', async 
 
   expect(app.getSession().connection).toBe('lost');
 });
+
+test('returning to the foreground reads the settings at once', async () => {
+  app.setConditions({ isForeground: false });
+  app.changeByRemote({ masterVolume: 10 });
+
+  app.setConditions({ isForeground: true });
+  await advanceTime(100);
+
+  expect(app.getDisplayedSettings().masterVolume).toBe(10);
+});

@@ -35,6 +35,8 @@ export function monitorConnection(
     services.device.watchForeground((isNowForeground) => {
       isForeground = isNowForeground;
       updatePoller();
+      // The remote may have been used while the app was not polling.
+      if (isForeground && isReady()) void refreshSettings(context);
     }),
     // A connection attempt and a firmware update each handle their own disconnects.
     link.onLinkLost(() => {

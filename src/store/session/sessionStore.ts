@@ -26,7 +26,7 @@ export interface SettingsConflict {
 /** The module reconnected with another amplifier, and the user has not acknowledged that yet. */
 export interface AmplifierChange {
   previousTuning: Tuning | null;
-  wasDirty: boolean;
+  hasUnsavedTuning: boolean;
 }
 
 export interface SessionState {
@@ -69,6 +69,23 @@ const NO_INPUTS: AmpInput[] = [];
 
 export function selectInputs(session: SessionState): AmpInput[] {
   return session.amplifier?.inputs ?? NO_INPUTS;
+}
+
+export function selectHasAmplifier(session: SessionState): boolean {
+  return session.amplifier !== null;
+}
+
+export function selectIsUpdating(session: SessionState): boolean {
+  return session.connection === 'updating';
+}
+
+/** Without an active preset, side A of a comparison exists only in the session, edited or not. */
+export function selectHasUnsavedTuning({
+  dirty,
+  comparison,
+  activePresetId,
+}: SessionState): boolean {
+  return dirty || (comparison !== null && activePresetId === null);
 }
 
 export function selectIsWritable(session: SessionState): boolean {

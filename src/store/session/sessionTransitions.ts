@@ -1,11 +1,13 @@
 import { adaptPresetSettings } from '@/domain/presets/adaptation';
+import { findMatchingSide } from '@/domain/presets/comparison';
 import { hasDifferences } from '@/domain/settings/operations';
 import type { AmplifierSnapshot } from '@/link/amplifierCommands';
 
-import type { SessionState } from './sessionStore';
+import { selectHasUnsavedTuning, type SessionState } from './sessionStore';
 import { getUserTuning } from './userTuning';
 import { clearHistory } from '../history/historyStore';
-import type { Stores } from '../stores';
+import { selectPreset } from '../presets/presetStore';
+import type { ActionContext, Stores } from '../stores';
 
 /** What remains of a session after the user has left it for the Connect screen. */
 export interface EndedSession
@@ -27,37 +29,52 @@ export function startSession(
   previous: EndedSession | null,
 ) {
   if (previous?.amplifier.ampSerial === snapshot.amplifier.ampSerial) {
+    // The preset can have been deleted between the sessions.
+    const activePreset = selectPreset(stores.presetStore.getState(), previous.activePresetId);
     const dirty = previous.dirty || hasDifferences(previous.settings, snapshot.settings);
-    enterReadyState(stores, snapshot, { activePresetId: previous.activePresetId, dirty });
+    enterReadyState(stores, snapshot, { activePresetId: activePreset?.id ?? null, dirty });
     return;
   }
   clearHistory(stores.historyStore);
   enterReadyState(stores, snapshot, { activePresetId: null, dirty: false });
 }
 
-function switchAmplifier(stores: Stores, snapshot: AmplifierSnapshot) {
-  const { dirty, amplifierChange } = stores.sessionStore.getState();
-  stores.sessionStore.setState({
-    amplifierChange: amplifierChange ?? { previousTuning: getUserTuning(stores), wasDirty: dirty },
-    conflict: null,
-    comparison: null,
-  });
-  startSession(stores, snapshot, null);
+function abandonComparison({ sessionStore, settingsStore, showToast }: ActionContext) {
+  const { comparison } = sessionStore.getState();
+  if (!comparison) return;
+  sessionStore.setState({ comparison: null });
+  if (findMatchingSide(comparison, settingsStore.getState().confirmedSettings) !== 'a') {
+    showToast(
+      'error',
+      `The comparison was cut short. That amplifier was left on “${comparison.preset.name}”.`,
+    );
+  }
+}
+
+function switchAmplifier(context: ActionContext, snapshot: AmplifierSnapshot) {
+  const session = context.sessionStore.getState();
+  const amplifierChange = session.amplifierChange ?? {
+    previousTuning: getUserTuning(context),
+    hasUnsavedTuning: selectHasUnsavedTuning(session),
+  };
+  context.sessionStore.setState({ amplifierChange, conflict: null });
+  abandonComparison(context);
+  startSession(context, snapshot, null);
 }
 
 /** Adopts the amplifier's state after a reconnect, and records how it differs. Writes nothing. */
-export function resumeSession(stores: Stores, snapshot: AmplifierSnapshot) {
-  const { amplifier, conflict, dirty } = stores.sessionStore.getState();
+export function resumeSession(context: ActionContext, snapshot: AmplifierSnapshot) {
+  const { amplifier, conflict, dirty } = context.sessionStore.getState();
   if (amplifier?.ampSerial !== snapshot.amplifier.ampSerial)
-    return switchAmplifier(stores, snapshot);
+    return switchAmplifier(context, snapshot);
 
   // New firmware can report other keys or inputs.
   const { target: sessionSettings } = adaptPresetSettings(
-    conflict?.sessionSettings ?? stores.settingsStore.getState().confirmedSettings,
+    conflict?.sessionSettings ?? context.settingsStore.getState().confirmedSettings,
     snapshot.settings,
     snapshot.amplifier.inputs,
   );
-  enterReadyState(stores, snapshot, {
+  enterReadyState(context, snapshot, {
     conflict: hasDifferences(snapshot.settings, sessionSettings)
       ? { sessionSettings, wasDirty: conflict?.wasDirty ?? dirty, isRestoring: false }
       : null,
@@ -65,9 +82,11 @@ export function resumeSession(stores: Stores, snapshot: AmplifierSnapshot) {
 }
 
 /** Returns null if no session was established. */
-export function endSession({ sessionStore, settingsStore }: Stores): EndedSession | null {
+export function endSession(context: ActionContext): EndedSession | null {
+  const { sessionStore, settingsStore } = context;
   const { amplifier, activePresetId, dirty, comparison, conflict } = sessionStore.getState();
   const settings = settingsStore.getState().confirmedSettings;
+  abandonComparison(context);
   sessionStore.setState(sessionStore.getInitialState());
   settingsStore.setState(settingsStore.getInitialState());
   if (!amplifier) return null;

@@ -19,10 +19,15 @@ import type { PreferenceActions } from '../preferences/preferenceActions';
 import { selectInputs, selectIsSettingLocked } from '../session/sessionStore';
 import type { ActionContext } from '../stores';
 
+/** A switch of the equalizer from a read-only mode to the User curve. */
+interface ModeSwitch {
+  bands: SettingEntry[];
+  result: Promise<WriteResult>;
+}
+
 /** One gesture, tap or typed value, which becomes one undo step. */
 interface Edit extends SettingEntry {
-  /** The write of `eqMode`, if this edit switched the equalizer to the User curve. */
-  modeWrite?: Promise<WriteResult>;
+  modeSwitch?: ModeSwitch;
 }
 
 export type EditActions = ReturnType<typeof createEditActions>;
@@ -41,7 +46,7 @@ export function createEditActions(context: ActionContext, preferences: Preferenc
     ]);
   }
 
-  /** Returns the value to send, or undefined if the request is refused. */
+  /** Returns the value to send, or undefined. A rule violation is also shown as a toast. */
   function validateRequest(key: SettingKey, value: SettingValue): SettingValue | undefined {
     const session = sessionStore.getState();
     const settings = getRequestedSettings();
@@ -62,36 +67,38 @@ export function createEditActions(context: ActionContext, preferences: Preferenc
   }
 
   /** Copies the audible curve before it switches modes, so the old User curve is never heard. */
-  function switchToUserCurve(movedBand: SettingEntry) {
+  function switchToUserCurve(movedBand: SettingEntry): ModeSwitch | undefined {
     const settings = getRequestedSettings();
     const { amplifier } = sessionStore.getState();
     if (!amplifier || isUserCurveActive(settings)) return undefined;
 
-    const bandWrites = getEffectiveCurve(settings, amplifier.factoryEq)
+    const bands = getEffectiveCurve(settings, amplifier.factoryEq)
       .map((value, bandIndex) => ({ key: getBandKey(bandIndex), value }))
       .map((band) => (band.key === movedBand.key ? movedBand : band))
-      .filter(({ key }) => key in settings)
-      .map((band) => writer.writeFinal(band));
-    return writer.writeFinal({ key: 'eqMode', value: 'user' }, bandWrites);
+      .filter(({ key }) => key in settings);
+    const bandWrites = bands.map((band) => writer.writeFinal(band));
+    return { bands, result: writer.writeFinal({ key: 'eqMode', value: 'user' }, bandWrites) };
   }
 
   function updateEdit(key: SettingKey, requestedValue: SettingValue): Edit | undefined {
     const value = validateRequest(key, requestedValue);
     if (value === undefined) return undefined;
-    const modeWrite = isBandKey(key) ? switchToUserCurve({ key, value }) : undefined;
-    const edit = { key, value, modeWrite: modeWrite ?? openEdits.get(key)?.modeWrite };
+    const modeSwitch = isBandKey(key) ? switchToUserCurve({ key, value }) : undefined;
+    const edit = { key, value, modeSwitch: modeSwitch ?? openEdits.get(key)?.modeSwitch };
     openEdits.set(key, edit);
     preferences.playHapticTick();
     return edit;
   }
 
-  async function finishEdit({ key, value, modeWrite }: Edit) {
+  async function finishEdit({ key, value, modeSwitch }: Edit) {
     openEdits.delete(key);
-    const writes = Promise.all([writer.writeFinal({ key, value }), modeWrite]);
+    const writes = Promise.all([writer.writeFinal({ key, value }), modeSwitch?.result]);
     unsettledEdits.add(writes);
-    await writes;
+    const [, modeResult] = await writes;
     unsettledEdits.delete(writes);
-    tracker.recordUndoStep(modeWrite ? [...BAND_KEYS, 'eqMode'] : [key]);
+    // Bands whose replies were lost have still replaced the old User curve.
+    const assumedValues = modeResult === 'confirmed' ? [] : modeSwitch?.bands;
+    tracker.recordUndoStep(modeSwitch ? [...BAND_KEYS, 'eqMode'] : [key], assumedValues);
   }
 
   function isDisplayedValue(key: SettingKey, value: SettingValue): boolean {

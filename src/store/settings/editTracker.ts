@@ -1,4 +1,9 @@
-import { type AmpSettings, isBandKey, type SettingKey } from '@/domain/settings/ampSettings';
+import {
+  type AmpSettings,
+  isBandKey,
+  type SettingEntry,
+  type SettingKey,
+} from '@/domain/settings/ampSettings';
 import { getSettingLabel } from '@/domain/settings/definitions';
 import { isUserCurveActive } from '@/domain/settings/equalizer';
 import { formatSettingValue } from '@/domain/settings/formatting';
@@ -16,8 +21,11 @@ import { selectInputs } from '../session/sessionStore';
 import type { ActionContext } from '../stores';
 
 interface EditTracker extends WriteListeners {
-  /** Records the confirmed, not yet recorded changes of `keys` as one undo step. */
-  recordUndoStep: (keys: SettingKey[]) => void;
+  /**
+   * Records the changes of `keys` that are in no step yet as one undo step. `assumedValues` are
+   * unconfirmed values that the amplifier may hold.
+   */
+  recordUndoStep: (keys: SettingKey[], assumedValues?: SettingEntry[]) => void;
 }
 
 /** Reflects the progress of live writes in the stores. */
@@ -25,6 +33,11 @@ export function createEditTracker(context: ActionContext): EditTracker {
   const { historyStore, sessionStore, settingsStore, showToast } = context;
   /** The value that each edited key had before its changes that are in no undo step yet. */
   let originalValues: AmpSettings = {};
+
+  function rememberOriginalValue(key: SettingKey) {
+    const { confirmedSettings } = settingsStore.getState();
+    originalValues = { ...pickSettings(confirmedSettings, [key]), ...originalValues };
+  }
 
   function reportRevert(key: SettingKey, result: WriteResult) {
     const { confirmedSettings } = settingsStore.getState();
@@ -40,14 +53,14 @@ export function createEditTracker(context: ActionContext): EditTracker {
 
   return {
     onSent(entry) {
-      settingsStore.setState(({ pendingValues }) => ({
-        pendingValues: mergeSettings(pendingValues, [entry]),
-      }));
+      const { pendingValues } = settingsStore.getState();
+      rememberOriginalValue(entry.key);
+      settingsStore.setState({ pendingValues: mergeSettings(pendingValues, [entry]) });
     },
 
     onConfirmed(entry) {
       const { confirmedSettings } = settingsStore.getState();
-      originalValues = { ...pickSettings(confirmedSettings, [entry.key]), ...originalValues };
+      rememberOriginalValue(entry.key);
       confirmSetting(settingsStore, entry);
       if (confirmedSettings[entry.key] !== entry.value) sessionStore.setState({ dirty: true });
     },
@@ -59,9 +72,9 @@ export function createEditTracker(context: ActionContext): EditTracker {
       if (result === 'unanswered' || result === 'rejected') reportRevert(key, result);
     },
 
-    recordUndoStep(keys) {
-      const { confirmedSettings } = settingsStore.getState();
-      const changes = diffSettings(pickSettings(originalValues, keys), confirmedSettings);
+    recordUndoStep(keys, assumedValues = []) {
+      const settings = mergeSettings(settingsStore.getState().confirmedSettings, assumedValues);
+      const changes = diffSettings(pickSettings(originalValues, keys), settings);
       originalValues = omitSettings(originalValues, keys);
       recordStep(historyStore, { changes });
     },

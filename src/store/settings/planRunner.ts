@@ -24,6 +24,7 @@ interface PlanOptions {
 export interface PlanOutcome {
   /** True if the amplifier is known to hold every value of the target. */
   isComplete: boolean;
+  /** Every planned change, if the amplifier's state is unknown. */
   appliedChanges: SettingChange[];
 }
 
@@ -59,10 +60,11 @@ export function createPlanRunner(context: ActionContext, edits: EditActions) {
       onProgress?.({ confirmedCount, totalCount: plannedKeys.length });
     });
     if (shouldVerify || !isStateKnown) isStateKnown = await refreshSettings(context);
+    if (!isStateKnown) return { isComplete: false, appliedChanges: plan.flat() };
 
     const { confirmedSettings } = settingsStore.getState();
     return {
-      isComplete: isStateKnown && !hasDifferences(confirmedSettings, target),
+      isComplete: !hasDifferences(confirmedSettings, target),
       appliedChanges: diffSettings(initialSettings, pickSettings(confirmedSettings, plannedKeys)),
     };
   }

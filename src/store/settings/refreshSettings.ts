@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { diffSettings, hasDifferences, mergeSettings } from '@/domain/settings/operations';
 import { rereadSettings } from '@/link/amplifierCommands';
 
 import type { ActionContext } from '../stores';
@@ -19,11 +20,12 @@ export async function refreshSettings({
   );
   if (!settings) return false;
 
-  // A write that was confirmed during the read may be newer than the result.
-  const isStale = settingsStore.getState().confirmedSettings !== confirmedSettings;
-  if (!isStale && !shallow(settings, confirmedSettings)) {
-    settingsStore.setState({ confirmedSettings: settings });
-    sessionStore.setState({ dirty: true });
+  // A write that was confirmed during the read may be newer than the value read.
+  const currentSettings = settingsStore.getState().confirmedSettings;
+  const nextSettings = mergeSettings(settings, diffSettings(confirmedSettings, currentSettings));
+  if (!shallow(nextSettings, currentSettings)) {
+    settingsStore.setState({ confirmedSettings: nextSettings });
   }
+  if (hasDifferences(currentSettings, nextSettings)) sessionStore.setState({ dirty: true });
   return true;
 }

@@ -26,6 +26,10 @@ export function selectDisplayedSettings(state: SettingsState): AmpSettings {
   return { ...state.confirmedSettings, ...state.pendingValues };
 }
 
+export function selectHasPendingValues(state: SettingsState): boolean {
+  return Object.keys(state.pendingValues).length > 0;
+}
+
 /** Returns the value that a knob or slider shows. A slider shows the audible curve in any mode. */
 export function selectDisplayedNumber(
   state: SettingsState,
