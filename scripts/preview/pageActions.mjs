@@ -1,4 +1,6 @@
 const BUNDLE_TIMEOUT_MS = 300_000;
+/** A sortable row needs a few frames to activate and to reorder. */
+const HOLD_DURATION_MS = 200;
 
 /** Opens the app in a new browser profile, and collects the errors that it logs. */
 export async function openApp({ browser, url }, contextOptions) {
@@ -48,7 +50,9 @@ export async function dragVertically(locator, distanceY) {
   await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
   await mouse.down();
+  await locator.page().waitForTimeout(HOLD_DURATION_MS);
   await mouse.move(x + width / 2, y + height / 2 + distanceY, { steps: 12 });
+  await locator.page().waitForTimeout(HOLD_DURATION_MS);
   await mouse.up();
 }
 

@@ -55,6 +55,7 @@ export async function captureEightInputs(page, saveScreenshot) {
   await clickButton(page, 'Save preset');
   await waitForTextToDisappear(page, 'Saved “Conference');
   await clickButton(page, 'Increase Master volume');
+  await page.getByRole('radiogroup', { name: 'Input' }).scrollIntoViewIfNeeded();
   await saveScreenshot('volume-eight-inputs');
   await openTab(page, 'Power');
   await saveScreenshot('power-eight-inputs');

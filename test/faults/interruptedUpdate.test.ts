@@ -4,7 +4,7 @@ import { getInstalledVersion } from '@/domain/firmware';
 import { startConnectedModel } from '@test/helpers/model';
 import { advanceUntilSettled } from '@test/helpers/time';
 
-import { expandFaultBursts, faultBurstsArbitrary, recoverFromFaults } from './sessionSequence';
+import { faultBurstsArbitrary, injectFaultBursts } from './faultBursts';
 
 const VERSIONS = {
   module: { old: '2.3.1', new: '2.4.0' },
@@ -35,8 +35,7 @@ const updateArbitrary = fc.record({
 
 async function runInterruptedUpdate({ target, faultBursts, interruptions, ...options }) {
   const app = await startConnectedModel(options);
-  const faults = expandFaultBursts(faultBursts);
-  app.fakeModule.setFaultSelector(() => faults.shift());
+  const recoverFromFaults = injectFaultBursts(app, faultBursts);
   const timers = interruptions.map(({ kind, delayMs }) =>
     setTimeout(INTERRUPTIONS[kind], delayMs, app),
   );
@@ -45,7 +44,7 @@ async function runInterruptedUpdate({ target, faultBursts, interruptions, ...opt
 
   timers.forEach(clearTimeout);
   app.setConditions({ isOutOfRange: false });
-  await recoverFromFaults(app, faults);
+  await recoverFromFaults();
   jest.clearAllTimers();
   return app;
 }

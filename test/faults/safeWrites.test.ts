@@ -26,6 +26,7 @@ function getRequestedVolume({ kind, argument }, app) {
 function createVolumeMonitor() {
   const violations = [];
   let requestedVolume = NO_VOLUME;
+  let lastVolumeWrite = null;
   let highestDisplayedVolume = 0;
   let allowsDisplayedVolumes = false;
 
@@ -53,15 +54,20 @@ function createVolumeMonitor() {
     },
 
     onCommand(command) {
-      const { op, key, value } = command;
+      const { op, key, value, seq } = command;
+      // A new connection starts with seq 1.
+      if (key === 'identity') lastVolumeWrite = null;
       if (op !== 'set') return;
-      const volumeLimit = Math.max(
-        requestedVolume,
-        allowsDisplayedVolumes ? highestDisplayedVolume : NO_VOLUME,
-      );
-      const isTooLoud = key === 'masterVolume' && value > volumeLimit;
-      if (isTooLoud || !isValidSettingValue(key, value, TUNED_SA_250.inputs))
-        violations.push(command);
+      if (!isValidSettingValue(key, value, TUNED_SA_250.inputs)) violations.push(command);
+      if (key !== 'masterVolume') return;
+
+      const historyLimit = allowsDisplayedVolumes ? highestDisplayedVolume : NO_VOLUME;
+      const isSupersededRetry = seq < lastVolumeWrite?.seq;
+      const limit = isSupersededRetry
+        ? lastVolumeWrite.value
+        : Math.max(requestedVolume, historyLimit);
+      if (value > limit) violations.push(command);
+      lastVolumeWrite = command;
     },
   };
 }

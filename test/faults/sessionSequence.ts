@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 
-import { COMMAND_FAULTS } from '@dev/module/faults';
 import { LINK_PROFILES } from '@dev/module/linkProfiles';
 import { TUNED_MODULE } from '@dev/module/moduleProfiles';
 import { startConnectedModel } from '@test/helpers/model';
 import { createValueArbitrary, settingsArbitrary, TUNED_SETTINGS } from '@test/helpers/properties';
 import { advanceTime } from '@test/helpers/time';
+
+import { faultBurstsArbitrary, injectFaultBursts } from './faultBursts';
 
 const DRAG_KEYS = ['masterVolume', 'sub.crossoverHz', 'sub.subsonicHz', 'userEq.4', 'userEq.7'];
 const REMOTE_KEYS = ['masterVolume', 'input', 'eqMode'];
@@ -89,38 +90,12 @@ const eventArbitrary = fc.oneof(
   })),
 );
 
-/** Each burst passes `passCount` commands, and then applies `fault` to `faultCount` commands. */
-export const faultBurstsArbitrary = fc.array(
-  fc.record({
-    passCount: fc.nat(15),
-    fault: fc.constantFrom(...COMMAND_FAULTS),
-    faultCount: fc.integer({ min: 1, max: 4 }),
-  }),
-  { maxLength: 8 },
-);
-
 export const sequenceArbitrary = fc.record({
   linkName: fc.constantFrom(...Object.keys(LINK_PROFILES)),
   events: fc.array(eventArbitrary, { minLength: 1, maxLength: 30, size: 'max' }),
   faultBursts: faultBurstsArbitrary,
   presetSettings: fc.noShrink(fc.record({ First: settingsArbitrary, Second: settingsArbitrary })),
 });
-
-/** Returns the fault, or null, for each successive command. */
-export function expandFaultBursts(faultBursts) {
-  return faultBursts.flatMap(({ passCount, fault, faultCount }) => [
-    ...Array(passCount).fill(null),
-    ...Array(faultCount).fill(fault),
-  ]);
-}
-
-/** Stops the faults, and waits until the app has reconnected and polled. */
-export async function recoverFromFaults(app, faults) {
-  faults.length = 0;
-  await advanceTime(4000);
-  app.actions.connection.retryReconnect();
-  await advanceTime(8000);
-}
 
 /**
  * Runs `sequence` against the production stores and returns the app once it is idle. Calls
@@ -132,11 +107,7 @@ export async function runSequence(sequence, { onStart, onEvent, onCommand } = {}
     presets: Object.entries(sequence.presetSettings).map(([name, changes]) => ({ name, changes })),
     imageSizeBytes: 1,
   });
-  const faults = expandFaultBursts(sequence.faultBursts);
-  app.fakeModule.setFaultSelector((command) => {
-    onCommand?.(command, app);
-    return faults.shift();
-  });
+  const recoverFromFaults = injectFaultBursts(app, sequence.faultBursts, onCommand);
 
   onStart?.(app);
   for (const event of sequence.events) {
@@ -145,7 +116,7 @@ export async function runSequence(sequence, { onStart, onEvent, onCommand } = {}
     await advanceTime(event.pauseMs);
   }
   EVENT_KINDS.release.runEvent(app);
-  await recoverFromFaults(app, faults);
+  await recoverFromFaults();
   jest.clearAllTimers();
   return app;
 }

@@ -22,11 +22,11 @@ export function ConflictDialog() {
   const changes = diffSettings(confirmedSettings, sessionSettings);
   return (
     <Dialog
-      title="The amplifier’s settings changed"
+      title="Which settings do you want?"
       message={
         isRestoring
           ? 'Restoring your settings.'
-          : `It differs from what you had in ${formatCount(changes.length, 'setting')}.`
+          : `${formatCount(changes.length, 'setting')} changed while Faceplate was disconnected.`
       }
       footer={
         <LoudnessWarning

@@ -15,11 +15,8 @@ import { ModuleButton } from './ModuleButton';
 import { SideBarTab } from './SideBarTab';
 import { MAINTENANCE_TABS, type ShellNavigation, type TabDefinition, TUNING_TABS } from '../tabs';
 
-const FULL_WIDTH = 208;
-const RAIL_WIDTH = 84;
-
 export function SideBar({ activeTab, onOpenTab, onChooseModule }: ShellNavigation) {
-  const { hasRail, isShort } = useLayout();
+  const { hasRail, isShort, sideBarWidth } = useLayout();
   const insets = useSafeAreaInsets();
   const updateCount = useAvailableUpdates().length;
   const isUpdating = useSession(selectIsUpdating);
@@ -40,7 +37,7 @@ export function SideBar({ activeTab, onOpenTab, onChooseModule }: ShellNavigatio
   return (
     <View
       className="border-r border-border bg-sidebar"
-      style={{ width: insets.left + (hasRail ? RAIL_WIDTH : FULL_WIDTH) }}
+      style={{ width: insets.left + sideBarWidth }}
     >
       <SafeArea edges={['top', 'bottom', 'left']}>
         <ScrollView

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { RAISED_SHADOW } from '@/theme/colors';
 import { joinClasses } from '@/theme/joinClasses';
@@ -39,12 +39,17 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const rowCount = Math.ceil(segments.length / MAX_SEGMENTS_PER_ROW);
   const columnCount = Math.ceil(segments.length / rowCount);
+  // In one crowded row, equal widths would truncate the longest label.
+  const isSizedByLabel = rowCount === 1 && columnCount > 2;
+  const segmentStyle: ViewStyle = isSizedByLabel
+    ? { flexGrow: 1, flexShrink: 1 }
+    : { width: `${Math.floor(1000 / columnCount) / 10}%` };
 
   function renderSegment(segment: Segment<Value>) {
     const isSelected = segment.value === value;
     const markColor = isSelected ? 'accent' : 'muted';
     return (
-      <View key={segment.value} style={{ width: `${Math.floor(1000 / columnCount) / 10}%` }}>
+      <View key={segment.value} style={segmentStyle}>
         {isSelected && (
           <View
             className="absolute inset-0 rounded-lg bg-selected"
@@ -60,7 +65,7 @@ export function SegmentedControl<Value extends string | number>({
           onPress={() => onChange(segment.value)}
           surfaceClassName={joinClasses(
             'flex-row items-center justify-center gap-2 px-1',
-            rowCount > 1 ? 'h-11' : 'h-[38px]',
+            rowCount > 1 ? 'min-h-11' : 'h-[38px]',
           )}
         >
           {segment.icon && <Icon icon={segment.icon} color={markColor} size={18} />}
@@ -72,9 +77,8 @@ export function SegmentedControl<Value extends string | number>({
           <AppText
             variant={hasSmallText ? 'captionStrong' : 'strong'}
             color={isSelected ? 'foreground' : 'muted'}
-            numberOfLines={1}
-            hasLimitedSpace
-            className="shrink"
+            numberOfLines={rowCount}
+            className="shrink text-center"
           >
             {segment.label}
           </AppText>
@@ -88,7 +92,10 @@ export function SegmentedControl<Value extends string | number>({
       <View
         role="radiogroup"
         aria-label={label}
-        className="flex-row flex-wrap rounded-control bg-control p-[3px]"
+        className={joinClasses(
+          'flex-row rounded-control bg-control p-[3px]',
+          rowCount > 1 && 'flex-wrap',
+        )}
       >
         {segments.map(renderSegment)}
       </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
@@ -25,6 +25,7 @@ interface DialogProps {
 
 /** Not a native modal, so that toasts stay visible and iOS can present a sheet above it. */
 export function Dialog({ title, message, footer, actions, onDismiss, children }: DialogProps) {
+  const scrollViewRef = useRef<ScrollView>(null);
   useAndroidBack(true, onDismiss);
   useOnAmplifierChange(() => onDismiss?.());
   useAnnouncement(title);
@@ -38,7 +39,10 @@ export function Dialog({ title, message, footer, actions, onDismiss, children }:
         className="max-h-[720px] w-full max-w-[480px] shrink rounded-dialog border border-track bg-card"
       >
         <ScrollView
+          ref={scrollViewRef}
           className="grow-0"
+          persistentScrollbar
+          onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="gap-4 px-6 pt-6"

@@ -34,7 +34,7 @@ function createDialogs(setEntries: Dispatch<SetStateAction<DialogEntry[]>>): Dia
   };
 }
 
-/** Renders the open dialogs above `children`. Screen readers reach only the top layer. */
+/** Renders the open dialogs above `children`. Only the top one is visible and accessible. */
 export function DialogProvider({ children }: { children: ReactNode }) {
   const [entries, setEntries] = useState<DialogEntry[]>([]);
   const [dialogs] = useState(() => createDialogs(setEntries));
@@ -43,16 +43,20 @@ export function DialogProvider({ children }: { children: ReactNode }) {
       <View aria-hidden={entries.length > 0} collapsable={false} className="flex-1">
         {children}
       </View>
-      {entries.map((entry) => (
-        <View
-          key={entry.id}
-          aria-hidden={entry !== entries.at(-1)}
-          collapsable={false}
-          className="absolute inset-0"
-        >
-          {entry.dialog}
-        </View>
-      ))}
+      {entries.map(({ id, dialog }, index) => {
+        const isCovered = index < entries.length - 1;
+        return (
+          <View
+            key={id}
+            aria-hidden={isCovered}
+            collapsable={false}
+            className="absolute inset-0"
+            style={{ opacity: isCovered ? 0 : 1 }}
+          >
+            {dialog}
+          </View>
+        );
+      })}
     </DialogContext>
   );
 }

@@ -1,22 +1,23 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { Platform, useWindowDimensions } from 'react-native';
-import { FadeInDown, FadeOut } from 'react-native-reanimated';
+import { Platform } from 'react-native';
+import { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
-import { useSession } from '@/hooks/storeHooks';
 import { announceText } from '@/hooks/useAnnouncement';
 import type { ToastKind } from '@/store/stores';
 import { useTheme } from '@/theme/ThemeProvider';
+import { useLayout } from '@/theme/useLayout';
 
 import { MAX_FONT_SCALE } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
-const TOAST_WIDTH = 420;
-const BOTTOM_OFFSET = 8;
-const COMPARISON_BAR_HEIGHT = 136;
+/** Includes the toast's own margins. */
+const TOAST_WIDTH = 364;
+const TITLE_WIDTH = 214;
+const TOP_OFFSET = 12;
 const DURATIONS_MS: Record<ToastKind, number> = { success: 2500, info: 4000, error: 6000 };
 
 export function showToast(kind: ToastKind, message: string) {
@@ -28,19 +29,20 @@ export function showToast(kind: ToastKind, message: string) {
 
 export function ToastHost() {
   const { colors, isDark } = useTheme();
-  const { width } = useWindowDimensions();
-  const isComparing = useSession((session) => session.comparison !== null);
+  const { hasRail, sideBarWidth } = useLayout();
   const insets = useSafeAreaInsets();
+  // The toast sits in the header, where it covers no control: after the title, or else over it.
+  const left = sideBarWidth + (hasRail ? 0 : TITLE_WIDTH);
   return (
     <Toaster
       theme={isDark ? 'dark' : 'light'}
-      animation={{ enter: FadeInDown.duration(200), exit: FadeOut.duration(150) }}
+      animation={{ enter: FadeInUp.duration(200), exit: FadeOut.duration(150) }}
       // The overlay would confine VoiceOver to the toast.
       fullWindowOverlay={false}
-      position="bottom-center"
-      offset={insets.bottom + BOTTOM_OFFSET + (isComparing ? COMPARISON_BAR_HEIGHT : 0)}
+      position="top-center"
+      offset={insets.top + TOP_OFFSET}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      positionerStyle={{ width: TOAST_WIDTH, left: (width - TOAST_WIDTH) / 2 }}
+      positionerStyle={{ width: TOAST_WIDTH, left }}
       icons={{
         success: <Icon icon={CircleCheck} color="accent" />,
         info: <Icon icon={Info} color="secondary" />,
@@ -52,12 +54,13 @@ export function ToastHost() {
           borderColor: colors.track,
           borderWidth: 1,
           borderRadius: 14,
+          paddingVertical: 14,
         },
         titleStyle: {
           color: colors.foreground,
           fontFamily: 'Inter-Medium',
           fontWeight: 'normal',
-          fontSize: 15,
+          fontSize: 14,
         },
       }}
     />

@@ -13,7 +13,7 @@ interface KnobCardProps {
 
 export function KnobCard({ title, accessory, children }: KnobCardProps) {
   return (
-    <Card className="grow gap-1 p-3">
+    <Card className="grow gap-2 p-3">
       <View className="flex-row items-center justify-between gap-3">
         <View className="py-1 pl-2">
           <SectionLabel>{title}</SectionLabel>

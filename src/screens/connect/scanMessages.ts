@@ -46,7 +46,7 @@ export const SCAN_MESSAGES: Record<ScanStatus, ScanMessage> = {
     icon: Lock,
     tone: 'warning',
     title: 'Faceplate needs your permission',
-    message: 'It is used only to find the module. No data leaves this tablet.',
+    message: 'It is used only to find the module over Bluetooth.',
     canRetry: true,
   },
   permissionBlocked: {

@@ -17,7 +17,7 @@ function ModeThumbnail({ mode, isSelected }: { mode: EqMode; isSelected: boolean
 
 export function ModeChips() {
   const { edits } = useActions();
-  const { isStacked } = useLayout();
+  const { isStacked, isNarrow } = useLayout();
   const selectedMode = useSetting('eqMode');
   const isLocked = useIsSettingLocked('eqMode');
   return (
@@ -44,9 +44,8 @@ export function ModeChips() {
               )}
             >
               <AppText
-                variant="strong"
+                variant={isNarrow ? 'captionStrong' : 'strong'}
                 color={isSelected ? 'accent' : 'foreground'}
-                hasLimitedSpace
               >
                 {label}
               </AppText>

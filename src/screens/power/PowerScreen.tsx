@@ -18,7 +18,7 @@ import { SettingsText } from '@/components/settings/SettingsText';
 import { formatCount } from '@/domain/formatCount';
 import type { AmpSettings } from '@/domain/settings/ampSettings';
 import { getSettingLabel } from '@/domain/settings/definitions';
-import { useSetting } from '@/hooks/settingHooks';
+import { useInputs, useSetting } from '@/hooks/settingHooks';
 
 import { PriorityList } from './PriorityList';
 import { ToggleCard } from './ToggleCard';
@@ -28,7 +28,19 @@ function describeAutoOff(settings: AmpSettings): string {
   return `Turn off after ${minutes ? formatCount(minutes, 'minute') : 'a period'} of silence.`;
 }
 
+function ClipProtectionCard() {
+  return (
+    <ToggleCard
+      settingKey="power.clipProtection"
+      icon={ShieldCheck}
+      description="Lower the level before the sound distorts."
+    />
+  );
+}
+
 export function PowerScreen() {
+  // A short priority list leaves room for another card in its column.
+  const hasShortList = useInputs().length <= 2;
   const hasAutoDetect = useSetting('power.autoDetect');
   const hasAutoOn = useSetting('power.autoOn');
   const hasAutoOff = useSetting('power.autoOff');
@@ -67,6 +79,7 @@ export function PowerScreen() {
               <SettingChoice settingKey="power.irMode" />
             </Card>
           </IfSupported>
+          {hasShortList && <ClipProtectionCard />}
         </Column>
         <Column>
           <ToggleCard
@@ -90,11 +103,7 @@ export function PowerScreen() {
               <SettingKnob settingKey="power.autoOffMinutes" isDisabled={!hasAutoOff} />
             </IfSupported>
           </ToggleCard>
-          <ToggleCard
-            settingKey="power.clipProtection"
-            icon={ShieldCheck}
-            description="Lower the level before the sound distorts."
-          />
+          {!hasShortList && <ClipProtectionCard />}
         </Column>
       </Columns>
     </ControlScreen>

@@ -15,7 +15,7 @@ import { PriorityRow } from './PriorityRow';
 const PRIORITY_KEY = 'power.sourcePriority';
 const ROW_GAP = 8;
 const MIN_ROW_HEIGHT = 44;
-const MAX_ROW_HEIGHT = 96;
+const MAX_ROW_HEIGHT = 160;
 const MAX_SINGLE_COLUMN_ROW_COUNT = 5;
 
 export function PriorityList({ isDisabled }: { isDisabled: boolean }) {
@@ -79,7 +79,9 @@ export function PriorityList({ isDisabled }: { isDisabled: boolean }) {
         )}
       </MeasuredArea>
       <AppText variant="caption" color="muted">
-        If two play at once, the first wins. Drag to reorder.
+        {isDisabled
+          ? 'Turn on Auto-detect to change the order.'
+          : 'If two play at once, the first wins. Drag to reorder.'}
       </AppText>
     </>
   );

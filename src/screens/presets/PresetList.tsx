@@ -40,7 +40,7 @@ function NoMatches() {
 }
 
 export function PresetList({ presets, selectedId, onSelect }: PresetListProps) {
-  const { isStacked } = useLayout();
+  const { isStacked, isNarrow } = useLayout();
   const { saveAsNew } = useSaveFlows();
   const canSave = useSession(selectCanSave);
   const [query, setQuery] = useState('');
@@ -72,7 +72,7 @@ export function PresetList({ presets, selectedId, onSelect }: PresetListProps) {
         <View className="flex-1">
           <TextField
             label="Search presets"
-            placeholder="Search presets"
+            placeholder={isNarrow ? 'Search' : 'Search presets'}
             icon={Search}
             autoCapitalize="none"
             autoCorrect={false}
