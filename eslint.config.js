@@ -53,6 +53,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',

@@ -43,10 +43,12 @@ function getVariantName({ width, height, colorScheme, textPercent }) {
 function scaleTextClasses(textPercent) {
   const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
   for (const { selectorText = '', style } of rules) {
-    if (selectorText.startsWith('.text-\\['))
+    if (selectorText.startsWith('.text-\\[')) {
       style.fontSize = `calc(${style.fontSize} * ${textPercent / 100})`;
-    if (selectorText.startsWith('.leading-'))
+    }
+    if (selectorText.startsWith('.leading-')) {
       style.lineHeight = `calc(${style.lineHeight} * ${textPercent / 100})`;
+    }
   }
 }
 
@@ -68,8 +70,9 @@ async function runScene(preview, variant, scene) {
   }
   // The scene of the error boundary throws this error on purpose.
   const unexpectedErrors = errors.filter((message) => !message.includes('failsAppVersion'));
-  if (unexpectedErrors.length > 0)
+  if (unexpectedErrors.length > 0) {
     throw new Error(`The preview logged: ${unexpectedErrors.join('\n')}`);
+  }
 }
 
 await runWithPreview(async (preview) => {

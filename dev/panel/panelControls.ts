@@ -60,8 +60,9 @@ export function createPanelActions({ modules, services }: FakeEnvironment, resta
   }
 
   async function addSamplePresets() {
-    for (const sample of SAMPLE_PRESETS)
+    for (const sample of SAMPLE_PRESETS) {
       await writePreset(services.storage, createSamplePreset(sample));
+    }
     restartApp();
   }
 

@@ -17,7 +17,11 @@ function findChromium() {
 
 /** Calls `task` with Chromium and the address of `PREVIEW_URL`, or of a server started for it. */
 export async function runWithPreview(task) {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    // Tablets position glyphs without hinting.
+    args: ['--font-render-hinting=none'],
+  });
   let server;
   try {
     if (!process.env.PREVIEW_URL) server = await startDevServer();

@@ -39,8 +39,9 @@ export async function connectToModule(page, name = 'PM-1 4F2A') {
 /** Presses each of the dev panel's buttons or switches in `labels`. */
 export async function pressPanelControls(page, ...labels) {
   await clickButton(page, 'Dev panel');
-  for (const label of labels)
+  for (const label of labels) {
     await page.getByTestId('dev-panel').getByText(label, { exact: true }).click();
+  }
   await clickButton(page, 'Dev panel');
 }
 

@@ -63,6 +63,13 @@ export async function capturePresetDialogs(page, saveScreenshot) {
   await clickButton(page, 'Cancel');
   await page.getByRole('textbox').fill('garage');
   await saveScreenshot('presets-no-matches');
+
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Rename');
+  await saveScreenshot('rename-sheet');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Terrace');
+  await page.keyboard.press('Escape');
+  await saveScreenshot('rename-sheet-discard');
 }
 
 export async function captureOtherModel(page, saveScreenshot) {
@@ -90,6 +97,8 @@ export async function captureResetDialogs(page, saveScreenshot) {
   await openTab(page, 'Reset');
   await clickButton(page, 'Reset amplifier');
   await saveScreenshot('reset-amplifier');
+  await pressPanelControls(page, 'Drop the link');
+  await saveScreenshot('reset-amplifier-lost');
   await clickButton(page, 'Cancel');
   await clickButton(page, 'Reset app');
   await clickControl(page, 'checkbox', 'Also delete presets');

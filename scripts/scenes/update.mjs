@@ -56,6 +56,9 @@ export async function captureBlockedUpdates(page, saveScreenshot) {
   await connectToModule(page);
   await openTab(page, 'Update');
   await saveScreenshot('update-low-battery');
+  await pressPanelControls(page, 'Battery unknown');
+  await waitForText(page, 'can’t be read');
+  await saveScreenshot('update-unknown-battery');
   await pressPanelControls(page, 'No firmware bundled');
   await connectToModule(page);
   await openTab(page, 'Update');

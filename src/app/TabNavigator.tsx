@@ -21,8 +21,9 @@ function TabContent({ tab, onChooseModule }: TabContentProps) {
   const isFocused = useIsFocused();
   const hasAmplifier = useSession(selectHasAmplifier);
   if (!isFocused) return null;
-  if (tab.requiresAmplifier && !hasAmplifier)
+  if (tab.requiresAmplifier && !hasAmplifier) {
     return <AmplifierRequiredScreen onChooseModule={onChooseModule} />;
+  }
   return <tab.Screen />;
 }
 

@@ -20,7 +20,7 @@ function parseVersion(version: string): number[] {
 }
 
 /** Compares numerically. The result is positive when `first` is newer than `second`. */
-export function compareVersions(first: string, second: string): number {
+function compareVersions(first: string, second: string): number {
   const firstParts = parseVersion(first);
   const secondParts = parseVersion(second);
   for (let index = 0; index < Math.max(firstParts.length, secondParts.length); index += 1) {

@@ -3,9 +3,9 @@ import { AccessibilityInfo, Platform } from 'react-native';
 
 export function announceText(text: string) {
   // VoiceOver interrupts the previous announcement unless the new one is queued.
-  if (Platform.OS === 'ios')
+  if (Platform.OS === 'ios') {
     AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
-  else AccessibilityInfo.announceForAccessibility(text);
+  } else AccessibilityInfo.announceForAccessibility(text);
 }
 
 /** Has the screen reader speak `text` when it appears or changes. iOS has no live regions. */

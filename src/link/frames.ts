@@ -3,7 +3,7 @@ import type { ZodType } from 'zod';
 import { parseJson } from '@/domain/parseJson';
 
 /** Includes the terminating newline. */
-export const MAX_FRAME_BYTES = 8192;
+const MAX_FRAME_BYTES = 8192;
 const NEWLINE_BYTE = 0x0a;
 
 export function encodeFrame(message: object): Uint8Array {

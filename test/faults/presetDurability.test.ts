@@ -24,8 +24,9 @@ function startOperation(app, { kind, presetIndex, text, settings }) {
   const tuning = { ampModel, eqCurve, inputs, settings };
 
   if (kind === 'reload') return actions.loadPresets();
-  if (kind === 'create' || !preset)
+  if (kind === 'create' || !preset) {
     return actions.storePreset(actions.createPreset(details, tuning));
+  }
   if (kind === 'overwrite') return actions.updatePreset(preset.id, tuning);
   if (kind === 'rename') return actions.renamePreset(preset.id, details);
   if (kind === 'duplicate') return actions.duplicatePreset(preset);

@@ -12,10 +12,12 @@ function getRequestedVolume({ kind, argument }, app) {
   if (kind === 'change' || kind === 'drag') {
     return argument.key === 'masterVolume' ? Math.max(0, Math.round(argument.value)) : NO_VOLUME;
   }
-  if (kind === 'apply' && !argument.shouldKeepVolume)
+  if (kind === 'apply' && !argument.shouldKeepVolume) {
     return app.findPreset(argument.name).settings.masterVolume;
-  if (kind === 'restore')
+  }
+  if (kind === 'restore') {
     return app.getSession().conflict?.sessionSettings.masterVolume ?? NO_VOLUME;
+  }
   return NO_VOLUME;
 }
 

@@ -29,8 +29,9 @@ function createConflictMonitor() {
 
     onCommand(command, app) {
       const isWrite = command.op === 'set' || command.op === 'reset';
-      if (isWrite && (isUnresolved || app.getSession().connection === 'lost'))
+      if (isWrite && (isUnresolved || app.getSession().connection === 'lost')) {
         violations.push(command);
+      }
     },
   };
 }

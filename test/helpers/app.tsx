@@ -76,7 +76,7 @@ export function getPresetStatus() {
   return screen.getByHintText('Opens Presets');
 }
 
-export function selectPreset(name) {
+function selectPreset(name) {
   return pressButton(new RegExp(`^${name}, SA-`), 0);
 }
 

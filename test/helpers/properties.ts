@@ -12,8 +12,9 @@ export function createValueArbitrary(key) {
   const { kind, min, max, step, options } = definition;
   if (kind === 'toggle') return fc.boolean();
   if (kind === 'choice') return fc.constantFrom(...options.map(({ value }) => value));
-  if (kind === 'number')
+  if (kind === 'number') {
     return fc.integer({ min: min / step, max: max / step }).map((stepCount) => stepCount * step);
+  }
   const inputIds = inputs.map(({ id }) => id);
   return fc.shuffledSubarray(inputIds, { minLength: inputIds.length }).map((ids) => ids.join(','));
 }

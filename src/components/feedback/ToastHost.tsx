@@ -54,7 +54,9 @@ export function ToastHost() {
           borderColor: colors.track,
           borderWidth: 1,
           borderRadius: 14,
-          paddingVertical: 14,
+          paddingVertical: 10,
+          minHeight: 66,
+          justifyContent: 'center',
         },
         titleStyle: {
           color: colors.foreground,

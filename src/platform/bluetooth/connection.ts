@@ -8,7 +8,7 @@ import { createFragmentWriter } from './fragmentWriter';
 
 export interface NativeConnection extends BleConnection {
   /** Like `close`, but calls `onDisconnect` if the connection was still open. */
-  terminate: () => Promise<void>;
+  terminateConnection: () => Promise<void>;
 }
 
 /** Subscribes to the notifications and the disconnection of a link that `setUpLink` prepared. */
@@ -28,7 +28,7 @@ export function openConnection(
     profile.notifyCharacteristicUuid,
     (error, characteristic) => {
       // Every monitor error ends the notifications, even if the link is still connected.
-      if (error) void terminate();
+      if (error) void terminateConnection();
       else if (isOpen && characteristic?.value) onFragment(toByteArray(characteristic.value));
     },
   );
@@ -39,10 +39,10 @@ export function openConnection(
   /** The event identifies only the device, so it can belong to an earlier connection or attempt. */
   async function confirmDisconnect(): Promise<void> {
     const isConnected = await client.isDeviceConnected(deviceId).catch(() => false);
-    if (!isConnected) await terminate();
+    if (!isConnected) await terminateConnection();
   }
 
-  function close(): Promise<void> {
+  function closeConnection(): Promise<void> {
     if (isOpen) {
       isOpen = false;
       monitorSubscription.remove();
@@ -52,9 +52,9 @@ export function openConnection(
     return pendingDisconnect;
   }
 
-  function terminate(): Promise<void> {
+  function terminateConnection(): Promise<void> {
     if (isOpen) {
-      void close();
+      void closeConnection();
       onDisconnect();
     }
     return pendingDisconnect;
@@ -66,5 +66,5 @@ export function openConnection(
     await writeToDevice(fragment);
   }
 
-  return { mtu, writeFragment, close, terminate };
+  return { mtu, writeFragment, close: closeConnection, terminateConnection };
 }

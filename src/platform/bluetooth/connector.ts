@@ -20,7 +20,7 @@ export function createConnector(
 
   async function runAttempt(options: ConnectOptions): Promise<BleConnection> {
     assertNotAborted(options.signal);
-    await latestConnection?.terminate();
+    await latestConnection?.terminateConnection();
 
     const client = getClient();
     const mtu = await setUpLink(client, options, tabletModel);

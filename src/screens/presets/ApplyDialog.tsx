@@ -54,8 +54,9 @@ export function ApplyDialog({ preset, onClose }: { preset: PresetProgram; onClos
 
   async function applyPreset() {
     setProgress({ confirmedCount: 0, totalCount: changes.length });
-    if (await apply.applyPreset(preset, { shouldKeepVolume, onProgress: setProgress }))
+    if (await apply.applyPreset(preset, { shouldKeepVolume, onProgress: setProgress })) {
       return onClose();
+    }
     setProgress(null);
     setHasFailed(true);
   }

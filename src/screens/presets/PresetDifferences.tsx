@@ -26,7 +26,11 @@ export function PresetDifferences({ preset, amplifier }: PresetDifferencesProps)
   const sideASettings = useSession((session) => session.comparison?.settings.a);
   const referenceSettings = sideASettings ?? confirmedSettings;
   const referenceName = sideASettings ? 'side A' : 'the amplifier';
-  const { target } = adaptPresetSettings(preset.settings, referenceSettings, amplifier.inputs);
+  const { target, skippedKeys } = adaptPresetSettings(
+    preset.settings,
+    referenceSettings,
+    amplifier.inputs,
+  );
   const changes = diffSettings(referenceSettings, target);
   return (
     <>
@@ -44,8 +48,15 @@ export function PresetDifferences({ preset, amplifier }: PresetDifferencesProps)
         </>
       ) : (
         <>
-          <SettingRow icon={Check} title={`Matches ${referenceName}`} />
-          <SummaryRows preset={preset} />
+          <SettingRow
+            icon={Check}
+            title={`Matches ${referenceName}`}
+            description={
+              skippedKeys.length > 0 &&
+              `Apart from ${formatCount(skippedKeys.length, 'skipped setting')}.`
+            }
+          />
+          <SummaryRows settings={target} inputs={amplifier.inputs} />
         </>
       )}
     </>

@@ -19,7 +19,7 @@ const SUMMARY_KEYS: SettingKey[] = [
   'sub.crossoverHz',
 ];
 
-export function SummaryRows({ preset: { settings, inputs } }: { preset: PresetProgram }) {
+export function SummaryRows({ settings, inputs }: Pick<PresetProgram, 'settings' | 'inputs'>) {
   return (
     <View>
       {listSettings(pickSettings(settings, SUMMARY_KEYS)).map(({ key, value }) => (
@@ -39,7 +39,7 @@ export function PresetSummary({ preset }: { preset: PresetProgram }) {
     <>
       <PresetCurve curve={preset.eqCurve} />
       <SectionLabel>Summary</SectionLabel>
-      <SummaryRows preset={preset} />
+      <SummaryRows settings={preset.settings} inputs={preset.inputs} />
     </>
   );
 }

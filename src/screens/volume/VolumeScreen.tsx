@@ -8,6 +8,7 @@ import { KnobCard } from '@/components/settings/KnobCard';
 import { KnobRow } from '@/components/settings/KnobRow';
 import { SettingKnob } from '@/components/settings/SettingKnob';
 import type { NumberKey, SettingKey } from '@/domain/settings/ampSettings';
+import { useLayout } from '@/theme/useLayout';
 
 import { ChannelsCard } from './ChannelsCard';
 import { InputCard } from './InputCard';
@@ -16,6 +17,7 @@ const CHANNEL_KEYS: SettingKey[] = ['channelMode', 'leftLevel', 'rightLevel'];
 const OUTPUT_KEYS: NumberKey[] = ['subOutLevel', 'limiterPct'];
 
 export function VolumeScreen() {
+  const { isNarrow } = useLayout();
   return (
     <ControlScreen
       settingKeys={['input', 'masterVolume', ...CHANNEL_KEYS, ...OUTPUT_KEYS]}
@@ -30,9 +32,11 @@ export function VolumeScreen() {
           <Column weight={1.1}>
             <KnobCard title="Master">
               <SettingKnob settingKey="masterVolume" isLarge />
-              <AppText variant="caption" color="muted" className="py-1.5 text-center">
-                Drag to turn. Tap the number to type a value.
-              </AppText>
+              {!isNarrow && (
+                <AppText variant="caption" color="muted" className="py-1.5 text-center">
+                  Drag to turn. Tap the number to type a value.
+                </AppText>
+              )}
             </KnobCard>
           </Column>
         </IfSupported>

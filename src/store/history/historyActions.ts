@@ -22,8 +22,9 @@ function findUnsafeKeys(changes: SettingChange[], settings: AmpSettings): Settin
   const { masterVolume = 0 } = settings;
   return changes
     .filter(({ key, value, previousValue }) => {
-      if (key === 'masterVolume')
+      if (key === 'masterVolume') {
         return masterVolume !== previousValue && Number(value) > masterVolume;
+      }
       return breaksSubsonicRule && isFilterKey(key);
     })
     .map(({ key }) => key);

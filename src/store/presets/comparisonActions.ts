@@ -17,8 +17,9 @@ export function createComparisonActions(
     const session = sessionStore.getState();
     if (!session.comparison || !selectIsWritable(session)) return false;
     const { isComplete } = await writeSettings(session.comparison.settings[side], { shouldVerify });
-    if (!isComplete)
+    if (!isComplete) {
       showToast('error', `The amplifier didn’t finish switching to ${side.toUpperCase()}.`);
+    }
     return isComplete;
   }
 
@@ -27,8 +28,9 @@ export function createComparisonActions(
     const side = sessionStore.getState().requestedSide;
     if (!side) return;
     await writeSide(side, false);
-    if (sessionStore.getState().requestedSide === side)
+    if (sessionStore.getState().requestedSide === side) {
       sessionStore.setState({ requestedSide: null });
+    }
   }
 
   function selectSide(side: ComparisonSide): Promise<void> {

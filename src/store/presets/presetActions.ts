@@ -113,8 +113,9 @@ export function createPresetActions({
     }
     presetStore.setState({ presets: listOtherPresets(id) });
     setWriteFailed(id, false);
-    if (sessionStore.getState().activePresetId === id)
+    if (sessionStore.getState().activePresetId === id) {
       sessionStore.setState({ activePresetId: null });
+    }
   }
 
   /** Also deletes unreadable records. Rejects if the storage fails. */

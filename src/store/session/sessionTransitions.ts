@@ -65,8 +65,9 @@ function switchAmplifier(context: ActionContext, snapshot: AmplifierSnapshot) {
 /** Adopts the amplifier's state after a reconnect, and records how it differs. Writes nothing. */
 export function resumeSession(context: ActionContext, snapshot: AmplifierSnapshot) {
   const { amplifier, conflict, dirty } = context.sessionStore.getState();
-  if (amplifier?.ampSerial !== snapshot.amplifier.ampSerial)
+  if (amplifier?.ampSerial !== snapshot.amplifier.ampSerial) {
     return switchAmplifier(context, snapshot);
+  }
 
   // New firmware can report other keys or inputs.
   const { target: sessionSettings } = adaptPresetSettings(

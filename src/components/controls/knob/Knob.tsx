@@ -13,8 +13,8 @@ import { Dimmer } from '../../common/Dimmer';
 import { MeasuredArea } from '../../common/MeasuredArea';
 import { getAdjustableProps, type NumberControlProps } from '../numberControl';
 
-const REGULAR_LAYOUT = { minSize: 124, maxSize: 248, labelRowHeight: 32 };
-const LARGE_LAYOUT = { minSize: 196, maxSize: 440, labelRowHeight: 44 };
+const REGULAR_LAYOUT = { minSize: 116, maxSize: 248, labelRowHeight: 32 };
+const LARGE_LAYOUT = { minSize: 176, maxSize: 440, labelRowHeight: 44 };
 /** The ring is open at the bottom, so the label row overlaps this fraction of the dial. */
 const LABEL_OVERLAP = 0.05;
 
