@@ -39,6 +39,7 @@ export const CONDITION_SWITCHES: Record<string, ConditionSwitch[]> = {
     { label: 'Battery unknown', condition: 'batteryLevel', value: null },
     { label: 'Storage full', condition: 'failsStorageWrites', value: true },
     { label: 'Storage unreadable', condition: 'failsStorageReads', value: true },
+    { label: 'Storage slow', condition: 'hasSlowStorage', value: true },
     { label: 'No firmware bundled', condition: 'hasNoImages', value: true },
     { label: 'Damaged firmware', condition: 'hasDamagedImages', value: true },
     { label: 'About crashes', condition: 'failsAppVersion', value: true },

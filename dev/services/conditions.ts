@@ -14,6 +14,7 @@ export interface Conditions extends ModuleFaults {
   failsConnect: boolean;
   failsStorageReads: boolean;
   failsStorageWrites: boolean;
+  hasSlowStorage: boolean;
   /** Reading the app version throws, which exercises the error boundary. */
   failsAppVersion: boolean;
   hasDamagedImages: boolean;
@@ -36,6 +37,7 @@ export function createConditionStore(overrides: Partial<Conditions> = {}): Condi
     failsConnect: false,
     failsStorageReads: false,
     failsStorageWrites: false,
+    hasSlowStorage: false,
     failsAppVersion: false,
     hasDamagedImages: false,
     hasNoImages: false,

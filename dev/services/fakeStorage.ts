@@ -2,6 +2,8 @@ import type { KeyValueStorage } from '@/services/services';
 
 import type { ConditionStore } from './conditions';
 
+const SLOW_READ_DURATION_MS = 4000;
+
 export function createMemoryStorage(records = new Map<string, string>()): KeyValueStorage {
   return {
     getAllKeys: () => Promise.resolve([...records.keys()]),
@@ -35,7 +37,7 @@ export function createPrefixedStorage(storage: KeyValueStorage, prefix: string):
   };
 }
 
-/** Makes `storage` reject while `failsStorageReads` or `failsStorageWrites` is set. */
+/** Applies `failsStorageReads`, `failsStorageWrites` and `hasSlowStorage` to `storage`. */
 export function createFaultyStorage(
   storage: KeyValueStorage,
   conditions: ConditionStore,
@@ -49,7 +51,12 @@ export function createFaultyStorage(
   }
 
   return {
-    getAllKeys: () => runOperation('failsStorageReads', () => storage.getAllKeys()),
+    async getAllKeys() {
+      if (conditions.getState().hasSlowStorage) {
+        await new Promise((resolve) => setTimeout(resolve, SLOW_READ_DURATION_MS));
+      }
+      return runOperation('failsStorageReads', () => storage.getAllKeys());
+    },
     multiGet: (keys) => runOperation('failsStorageReads', () => storage.multiGet(keys)),
     setItem: (key, value) => runOperation('failsStorageWrites', () => storage.setItem(key, value)),
     multiRemove: (keys) => runOperation('failsStorageWrites', () => storage.multiRemove(keys)),

@@ -92,6 +92,24 @@ export async function captureStorageErrors(page, saveScreenshot) {
   await saveScreenshot('presets-unreadable');
 }
 
+export async function captureSavingAfterFailedRead(page, saveScreenshot) {
+  await pressPanelControls(page, 'Storage slow', 'Storage unreadable', 'Restart the app');
+  await clickButton(page, 'Saved presets');
+  await waitForText(page, 'Opening your presets');
+  await saveScreenshot('presets-loading');
+  await waitForText(page, 'couldn’t be read');
+
+  await clickButton(page, 'Connect');
+  await connectToModule(page);
+  await clickButton(page, 'Increase Master volume');
+  await clickButton(page, 'Save');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Living room');
+  await clickButton(page, 'Save preset');
+  await openTab(page, 'Presets');
+  await waitForText(page, 'Your earlier presets');
+  await saveScreenshot('presets-partly-read');
+}
+
 export async function captureResetDialogs(page, saveScreenshot) {
   await openSamplePreset(page, 'Movie night');
   await openTab(page, 'Reset');
